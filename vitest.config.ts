@@ -1,0 +1,26 @@
+import { defineConfig } from 'vitest/config';
+
+const VIDEO_TESTS = '**/*.video.test.ts';
+const timeouts = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 20_000, interval: 20 } },
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          ...timeouts,
+          name: 'server',
+          include: ['{packages,services,dev,test}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', VIDEO_TESTS],
+          // No test mocks a module, so files can share a worker and its module cache.
+          isolate: false,
+        },
+      },
+      { test: { ...timeouts, name: 'video', include: [`{services,dev,test}/${VIDEO_TESTS}`] } },
+    ],
+  },
+});
