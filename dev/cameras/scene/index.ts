@@ -1,0 +1,3 @@
+export { decodeFrameCode } from './frameCode';
+export { createSceneRenderer, type SceneRenderer } from './sceneRenderer';
+export type { SceneName, SceneView } from './viewport';
