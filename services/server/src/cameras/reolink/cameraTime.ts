@@ -17,11 +17,16 @@ export type LocalTime = z.infer<typeof localTimeSchema>;
 /** The value of GetTime. */
 export const timeSettingsSchema = z.object({
   /** `timeZone` is in seconds west of UTC: UTC+1 is -3600. */
-  Time: z.object({ timeZone: z.int() }),
+  Time: z.object({
+    timeZone: z
+      .int()
+      .min(-14 * 3600)
+      .max(12 * 3600),
+  }),
   /** `offset` is in hours, weekday 0 is Sunday, and week 5 is the last of the month. */
   Dst: z.object({
     enable: z.int(),
-    offset: z.number(),
+    offset: z.int().min(0).max(2),
     startMon: z.int(),
     startWeek: z.int(),
     startWeekday: z.int(),
