@@ -5,9 +5,11 @@ export const colors = {
 
   surface: '#FFFFFF',
   card: 'rgba(255, 255, 255, 0.88)',
-  /** Tracks, skeletons and disabled controls. */
+  /** Segmented controls, steppers and read-only fields. */
   surfaceMuted: '#EAF0F7',
   hairline: '#DDE8F4',
+  /** The unfilled part of a slider or progress bar. */
+  track: '#C9D8E8',
   /** The outline of an input or an unselected control: 3:1 on every light surface. */
   outline: '#7A899C',
   scrim: 'rgba(11, 18, 32, 0.46)',

@@ -9,6 +9,7 @@ export const sizes = {
   iconTile: 36,
   iconTileLarge: 64,
   dialogWidth: 480,
+  tabBarWidth: 560,
   readableWidth: 640,
   /** A window whose shorter side is at least this long gets the tablet layout. */
   tabletBreakpoint: 600,

@@ -1,0 +1,63 @@
+import { colors, radius, sizes, spacing } from '@tiltwatch/design-tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { StyleSheet, type AccessibilityProps } from 'react-native';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface ChipProps extends AccessibilityProps {
+  label: string;
+  onPress: () => void;
+  /** A `button` opens a picker and shows a chevron. The other roles report `selected` as checked. */
+  role?: 'button' | 'radio' | 'checkbox';
+  icon?: LucideIcon;
+  selected?: boolean;
+  disabled?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  role = 'checkbox',
+  icon: Icon,
+  selected = false,
+  ...touchableProps
+}: ChipProps) {
+  const opensPicker = role === 'button';
+  const color = selected ? colors.textInverse : colors.ink;
+
+  return (
+    <Touchable
+      {...touchableProps}
+      role={role}
+      aria-checked={opensPicker ? undefined : selected}
+      onPress={() => onPress()}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {Icon && <Icon size={sizes.iconSmall} color={color} />}
+      <AppText variant="label" numberOfLines={2} style={[styles.label, { color }]}>
+        {label}
+      </AppText>
+      {opensPicker && <ChevronDown size={sizes.iconSmall} color={color} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,67 @@
+import { sizes, spacing, type Tone } from '@tiltwatch/design-tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayout } from '../../theme/useLayout';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+
+interface EmptyCardProps {
+  title: string;
+  message?: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** Shown instead of an icon tile. */
+  illustration?: ReactNode;
+  action?: ButtonProps;
+  /** Shown at full width under the action. */
+  children?: ReactNode;
+}
+
+export function EmptyCard({
+  title,
+  message,
+  icon,
+  tone,
+  illustration,
+  action,
+  children,
+}: EmptyCardProps) {
+  const { isCompactHeight } = useLayout();
+  const isStacked = !isCompactHeight;
+
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.summary, isStacked && styles.summaryStacked]}>
+        {icon ? <IconTile icon={icon} tone={tone} large /> : illustration}
+        <View style={[styles.texts, isStacked && styles.textsStacked]}>
+          <AppText role="heading" variant="title" centered={isStacked}>
+            {title}
+          </AppText>
+          {message ? (
+            <AppText tone="secondary" centered={isStacked}>
+              {message}
+            </AppText>
+          ) : null}
+          {action && (
+            <Button style={[styles.action, isStacked && styles.actionStacked]} {...action} />
+          )}
+        </View>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth, padding: spacing.xl },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  summaryStacked: { flexDirection: 'column', paddingVertical: spacing.md },
+  texts: { flexShrink: 1, gap: spacing.sm },
+  textsStacked: { width: '100%', maxWidth: sizes.dialogWidth },
+  action: { alignSelf: 'flex-start', marginTop: spacing.md },
+  actionStacked: { alignSelf: 'center' },
+});

@@ -1,0 +1,56 @@
+import { sizes, spacing } from '@tiltwatch/design-tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayout } from '../../theme/useLayout';
+import { AppText } from './AppText';
+
+interface TabHeaderProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+}
+
+export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
+  const { isCompactHeight } = useLayout();
+
+  return (
+    <View style={[styles.header, isCompactHeight && styles.headerCompact]}>
+      <View style={[styles.titles, isCompactHeight && styles.titlesCompact]}>
+        {/* Both platforms scale large titles less than body text. */}
+        <AppText
+          role="heading"
+          variant={isCompactHeight ? 'title' : 'largeTitle'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" tone="secondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  headerCompact: { paddingTop: spacing.sm, paddingBottom: 0 },
+  titles: { flex: 1, rowGap: spacing.xxs, columnGap: spacing.md, paddingLeft: spacing.xs },
+  titlesCompact: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+});
