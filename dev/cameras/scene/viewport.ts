@@ -15,6 +15,18 @@ export interface SceneView {
   timeMs: number;
 }
 
+export const DEFAULT_VIEW: SceneView = {
+  pan: 0,
+  tilt: 0,
+  zoom: 0,
+  flip: false,
+  nightMode: false,
+  lightOn: false,
+  sirenOn: false,
+  motion: false,
+  timeMs: 0,
+};
+
 /** A rectangle in panorama coordinates. */
 export interface Viewport {
   left: number;
@@ -24,15 +36,15 @@ export interface Viewport {
 }
 
 export const PANORAMA_WIDTH = 3600;
-export const PANORAMA_HEIGHT = 1100;
+export const PANORAMA_HEIGHT = 1120;
 const MAX_MAGNIFICATION = 4;
 
 const VANTAGES = {
-  yard: { centerX: 1800, centerY: 550, width: 1200, panRange: 1200, tiltRange: 210 },
-  dock: { centerX: 900, centerY: 570, width: 760, panRange: 500, tiltRange: 180 },
-  lobby: { centerX: 2500, centerY: 560, width: 560, panRange: 400, tiltRange: 180 },
-  carPark: { centerX: 3130, centerY: 640, width: 720, panRange: 110, tiltRange: 180 },
-  garden: { centerX: 330, centerY: 660, width: 500, panRange: 80, tiltRange: 180 },
+  yard: { centerX: 1800, centerY: 570, width: 1200, panRange: 1200, tiltRange: 210 },
+  dock: { centerX: 1180, centerY: 600, width: 1040, panRange: 600, tiltRange: 200 },
+  lobby: { centerX: 2530, centerY: 630, width: 660, panRange: 600, tiltRange: 200 },
+  carPark: { centerX: 3130, centerY: 630, width: 760, panRange: 90, tiltRange: 200 },
+  garden: { centerX: 410, centerY: 620, width: 740, panRange: 40, tiltRange: 200 },
 };
 
 export function computeViewport(scene: SceneName, view: SceneView, aspectRatio: number): Viewport {
