@@ -51,7 +51,7 @@ interface CameraEvents {
   request: [LoggedRequest];
   propertyChange: [PropertyName];
   stallEnd: [];
-  keyframeRequest: [];
+  reboot: [];
   /** Every connection must be dropped. */
   disconnect: [];
   /** Volatile state must be dropped. */
@@ -196,6 +196,7 @@ export class CameraState {
     this.login.digestNonce = randomUUID();
     this.bootTimeMs = clock.now() + downtimeMs;
     if (quirks.resetsClockOnReboot) this.clockEpochMs = clock.now();
+    this.events.emit('reboot');
   }
 
   /** Reboots once the reply to the current request has been written. */

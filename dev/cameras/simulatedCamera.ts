@@ -1,10 +1,11 @@
-import { createServer } from 'node:net';
 import { CameraState } from './cameraState';
 import { createHttpServer } from './http/httpServer';
 import { startListener } from './listener';
 import { MAIN_STREAM_PATH } from './onvif/profiles';
 import { PullPoints } from './onvif/pullPoints';
 import { createPictureSource } from './picture';
+import { LiveStream } from './rtsp/liveStream';
+import { createRtspServer } from './rtsp/rtspServer';
 import { Speaker } from './rtsp/speaker';
 import type { SimulatedCamera, SimulatedCameraOptions } from './types';
 
@@ -17,8 +18,9 @@ export async function startSimulatedCamera(
   const picture = await createPictureSource(camera);
   const pullPoints = new PullPoints(camera);
   const speaker = new Speaker();
+  const liveStream = new LiveStream(camera, picture);
 
-  const rtspServer = createServer((socket) => socket.destroy());
+  const rtspServer = createRtspServer(camera, liveStream, speaker);
   const rtspListener = await startListener(camera, rtspServer, config.rtspPort);
   config.rtspPort = rtspListener.port;
   const httpServer = createHttpServer(camera, picture, pullPoints);
@@ -28,6 +30,7 @@ export async function startSimulatedCamera(
   });
   config.port = httpListener.port;
   const origin = `http://127.0.0.1:${config.port}`;
+  if (config.video?.alwaysRunning) liveStream.startEncoding();
 
   return {
     url: `${origin}/onvif/device_service`,
@@ -81,6 +84,7 @@ export async function startSimulatedCamera(
       if (!stalled) events.emit('stallEnd');
     },
     reboot: (downtimeMs) => camera.reboot(downtimeMs),
+    onReboot: (listener) => events.on('reboot', listener),
     setQuirks(change) {
       Object.assign(config.quirks, change);
     },
@@ -89,6 +93,7 @@ export async function startSimulatedCamera(
     },
     async close() {
       camera.powerOff();
+      liveStream.stopEncoding();
       await Promise.all([httpListener.close(), rtspListener.close()]);
     },
   };

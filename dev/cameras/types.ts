@@ -98,6 +98,7 @@ export interface LoggedRequest {
 
 export interface CameraCounters {
   snapshots: number;
+  /** Stream and backchannel sessions, each counted from its first SETUP. */
   openRtspSessions: number;
   totalRtspSessions: number;
   failedLogins: number;
@@ -184,6 +185,8 @@ export interface SimulatedCamera {
   setStalled(stalled: boolean): void;
   /** `downtimeMs` defaults to the `rebootDowntimeMs` option. */
   reboot(downtimeMs?: number): void;
+  /** Calls `listener` as each reboot begins, whatever its cause. */
+  onReboot(listener: () => void): void;
   /** Merges `change` into the current quirks. */
   setQuirks(change: Quirks): void;
   setMisbehaviour(misbehaviour: Misbehaviour | null): void;

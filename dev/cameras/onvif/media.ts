@@ -112,9 +112,9 @@ const writeOperations: Operations = {
     const outputLevel = call.parameters.readPercentage('Configuration/OutputLevel');
     call.camera.updateSettings({ outputLevel });
   },
+  // Accepted with no effect: a running ffmpeg cannot be asked for an early keyframe.
   SetSynchronizationPoint(call) {
     requireProfile(call);
-    call.camera.events.emit('keyframeRequest');
   },
 };
 

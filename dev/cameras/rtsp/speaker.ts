@@ -1,6 +1,6 @@
 import alawmulaw from 'alawmulaw';
+import { RTP_HEADER_BYTES } from './messages';
 
-const RTP_HEADER_BYTES = 12;
 /** 60 s of 20 ms packets. */
 const PACKET_LIMIT = 3000;
 const DECODERS_BY_PAYLOAD_TYPE = new Map([
