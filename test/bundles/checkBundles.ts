@@ -1,0 +1,73 @@
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { buildAppBundle } from './appBundle';
+import { type Platform, ROOT_DIRECTORY, runCommand, runPackageBinary } from './commands';
+import { findForbiddenSdkReferences, listLinkedLibraries } from './linkedLibraries';
+import { findDevelopmentSources } from './sourceMaps';
+
+const MAX_BYTECODE_BYTES = 6_000_000;
+const PLATFORMS: Platform[] = ['android', 'ios'];
+const SERVER_ENTRY_NAMES = ['main', 'admin/main'];
+
+function formatSize(byteCount: number): string {
+  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
+}
+
+function reportFailure(message: string): void {
+  console.error(`FAIL ${message}`);
+  process.exitCode = 1;
+}
+
+function checkLinkedLibraries(platform: Platform): void {
+  const libraryDirectories = listLinkedLibraries(platform);
+  console.log(`${platform}: ${libraryDirectories.length} linked libraries`);
+  for (const filePath of libraryDirectories.flatMap(findForbiddenSdkReferences)) {
+    reportFailure(`${platform}: ${filePath} depends on ML Kit or Firebase`);
+  }
+}
+
+function checkAppBundle(platform: Platform, outputDirectory: string): void {
+  const { sourceMapPath, bytecodeBytes } = buildAppBundle(platform, outputDirectory);
+  console.log(`${platform}: ${formatSize(bytecodeBytes)} of Hermes bytecode`);
+  if (bytecodeBytes > MAX_BYTECODE_BYTES) {
+    reportFailure(`${platform}: bytecode exceeds ${formatSize(MAX_BYTECODE_BYTES)}`);
+  }
+  for (const source of findDevelopmentSources(sourceMapPath, 'apps/mobile/index.js')) {
+    reportFailure(`${platform}: the bundle contains ${source}`);
+  }
+}
+
+function checkCodegen(outputDirectory: string): void {
+  runPackageBinary([
+    'react-native',
+    'codegen',
+    '--platform=all',
+    `--outputPath=${outputDirectory}`,
+  ]);
+  console.log('codegen: succeeded for both platforms');
+}
+
+function checkServerBuild(): void {
+  runCommand('npm', ['run', 'build'], ROOT_DIRECTORY);
+  for (const entryName of SERVER_ENTRY_NAMES) {
+    const bundlePath = path.join(ROOT_DIRECTORY, `services/server/dist/${entryName}.js`);
+    const entryPath = `services/server/src/${entryName}.ts`;
+    console.log(`server: ${entryName}.js is ${formatSize(statSync(bundlePath).size)}`);
+    for (const source of findDevelopmentSources(`${bundlePath}.map`, entryPath)) {
+      reportFailure(`server: ${entryName}.js contains ${source}`);
+    }
+  }
+}
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'tiltwatch-bundles-'));
+try {
+  for (const platform of PLATFORMS) {
+    checkLinkedLibraries(platform);
+    checkAppBundle(platform, outputDirectory);
+  }
+  checkCodegen(outputDirectory);
+  checkServerBuild();
+} finally {
+  rmSync(outputDirectory, { recursive: true, force: true });
+}
