@@ -31,3 +31,11 @@ export class CameraError extends Error {
 export function isCameraError(error: unknown, ...kinds: CameraErrorKind[]): error is CameraError {
   return error instanceof CameraError && (kinds.length === 0 || kinds.includes(error.kind));
 }
+
+/** Returns `value`, or fails as `unsupported` if the camera has none. */
+export function requireFeature<T>(value: T | null | undefined, featureName: string): T {
+  if (value === null || value === undefined) {
+    throw new CameraError('unsupported', `The camera does not support ${featureName}.`);
+  }
+  return value;
+}

@@ -1,0 +1,106 @@
+import type { Clock } from '../../runtime/clock';
+import type { CameraConnection, CameraDriver } from '../cameraDriver';
+import { createCameraHttpClient } from '../cameraHttp';
+import { runWithDeadline } from '../deadline';
+import { describeCamera } from './cameraDescription';
+import { getSettings, getVolume, setVolume, updateSettings } from './cameraSettings';
+import { getDeviceInformation, rebootDevice } from './deviceService';
+import { discoverCamera, type Discovery, isStaleDiscoveryError } from './discovery';
+import { subscribeToEvents } from './eventSubscription';
+import { createLazyValue } from './lazyValue';
+import { getStreamUri, requestKeyframe } from './mediaService';
+import { goToPreset, savePreset } from './ptzPresets';
+import { getPtzStatus, startMove, stopMove } from './ptzService';
+import { createRelayOutputs } from './relayOutputs';
+import { createSnapshotClient } from './snapshotClient';
+import { createSoapClient, type SoapClient } from './soapClient';
+import { createTalkClient } from './talkClient';
+
+// Both cover discovery and retries too, so a command that has timed out is never sent later.
+const MOVE_DEADLINE_MS = 1000;
+const STOP_DEADLINE_MS = 2000;
+
+async function getStreamUrl(
+  soap: SoapClient,
+  { videoProfile }: Discovery,
+  connection: CameraConnection,
+) {
+  const url = await getStreamUri(soap, videoProfile, connection);
+  // The URL setters leave `%` unescaped.
+  url.username = encodeURIComponent(connection.username);
+  url.password = encodeURIComponent(connection.password);
+  return url.href;
+}
+
+/** Sends nothing until the first call, which discovers the camera's services and profiles. */
+export function createOnvifDriver(connection: CameraConnection, clock: Clock): CameraDriver {
+  const { origin, host } = new URL(connection.url);
+  const onvifHttp = createCameraHttpClient(origin, clock, connection);
+  const webOrigin = new URL(connection.vendorApiUrl ?? origin).origin;
+  const webHttp = createCameraHttpClient(webOrigin, clock, connection);
+  const soap = createSoapClient(connection, onvifHttp, clock);
+  const discovery = createLazyValue(() => discoverCamera(soap, connection.channel));
+  const outputs = createRelayOutputs(soap, connection, clock);
+  const snapshots = createSnapshotClient(soap, discovery, onvifHttp, webHttp);
+  const talk = createTalkClient(soap, connection, clock);
+
+  async function runCommand<Args extends unknown[], Result>(
+    command: (soap: SoapClient, discovery: Discovery, ...args: Args) => Promise<Result>,
+    ...args: Args
+  ): Promise<Result> {
+    try {
+      return await command(soap, await discovery.get(), ...args);
+    } catch (error) {
+      if (isStaleDiscoveryError(error)) discovery.reset();
+      throw error;
+    }
+  }
+
+  return {
+    describeCamera() {
+      discovery.reset();
+      return runCommand(describeCamera, { outputs, snapshots, talk });
+    },
+    async getStatus() {
+      try {
+        await runCommand(getDeviceInformation);
+        return { asleep: false };
+      } catch (error) {
+        // The camera may come back reset or replaced.
+        discovery.reset();
+        throw error;
+      }
+    },
+    takeSnapshot: snapshots.takeSnapshot,
+    getStreamUrl: () => runCommand(getStreamUrl, connection),
+    requestKeyframe: () => runCommand(requestKeyframe),
+
+    startMove: (velocity) =>
+      runWithDeadline(clock, { host, timeoutMs: MOVE_DEADLINE_MS }, (signal) =>
+        runCommand(startMove, velocity, signal),
+      ),
+    stopMove: () =>
+      runWithDeadline(clock, { host, timeoutMs: STOP_DEADLINE_MS }, (signal) =>
+        runCommand(stopMove, signal),
+      ),
+    getPtzStatus: () => runCommand(getPtzStatus),
+    savePreset: (token) => runCommand(savePreset, token),
+    goToPreset: (token) => runCommand(goToPreset, token),
+
+    subscribeToEvents: () => runCommand(subscribeToEvents, outputs, clock),
+    getOutputs: outputs.getOutputs,
+    setOutput: outputs.setOutput,
+    getVolume: () => runCommand(getVolume),
+    setVolume: (levels) => runCommand(setVolume, levels),
+    openTalkChannel: async () => talk.openChannel(await discovery.get()),
+
+    getSettings: () => runCommand(getSettings),
+    updateSettings: (change) => runCommand(updateSettings, change),
+    reboot: () => rebootDevice(soap),
+
+    async close() {
+      talk.close();
+      await Promise.all([onvifHttp.close(), webHttp.close()]);
+    },
+  };
+}
