@@ -10,10 +10,8 @@ export async function startTestCamera(options: SimulatedCameraOptions = {}) {
   return { camera, clock };
 }
 
-/** `client` is the `onvif` npm package, which shares no code with the simulator or the driver. */
-export async function connectTestCamera(options: SimulatedCameraOptions = {}) {
-  const { camera, clock } = await startTestCamera(options);
-  const { port, username, password } = camera;
+/** Connects the `onvif` npm package, which shares no code with the simulator or the driver. */
+export async function connectClient({ port, username, password }) {
   const client = new Cam({
     hostname: '127.0.0.1',
     port,
@@ -22,5 +20,10 @@ export async function connectTestCamera(options: SimulatedCameraOptions = {}) {
     preserveAddress: true,
   });
   await client.connect();
-  return { camera, clock, client };
+  return client;
+}
+
+export async function connectTestCamera(options: SimulatedCameraOptions = {}) {
+  const { camera, clock } = await startTestCamera(options);
+  return { camera, clock, client: await connectClient(camera) };
 }
