@@ -7,16 +7,12 @@ export function listApiOrigins({
   url,
   vendorApiUrl,
 }: Pick<CameraConnection, 'url' | 'vendorApiUrl'>): string[] {
-  const { origin, hostname, port } = new URL(url);
-  const origins = new Set<string>();
-
+  const { origin, protocol, hostname, port } = new URL(url);
   const configuredUrl = vendorApiUrl === null ? null : new URL(vendorApiUrl);
-  if (configuredUrl?.hostname === hostname) origins.add(configuredUrl.origin);
-  origins.add(origin);
+  if (configuredUrl?.hostname === hostname) return [configuredUrl.origin];
+
   // Any other ONVIF port suggests port forwarding, where 443 and 80 may lead to another device.
-  if (port === DEFAULT_ONVIF_PORT) {
-    origins.add(`https://${hostname}`);
-    if (origin.startsWith('http:')) origins.add(`http://${hostname}`);
-  }
-  return [...origins];
+  if (port !== DEFAULT_ONVIF_PORT) return [origin];
+  if (protocol === 'https:') return [origin, `https://${hostname}`];
+  return [origin, `https://${hostname}`, `http://${hostname}`];
 }
