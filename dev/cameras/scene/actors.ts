@@ -1,12 +1,29 @@
+import { createCachedLayer } from './cachedLayer';
 import type { Context } from './site/drawing';
-import { Painter, type Pose } from './site/painter';
+import { Painter } from './site/painter';
 import { drawPerson, OUTFITS } from './site/people';
 import { drawForklift, drawVan } from './site/vehicles';
-import { PANORAMA_WIDTH, type SceneView, type Viewport } from './viewport';
+import { PANORAMA_WIDTH, type Rectangle, type SceneView } from './viewport';
 
-const MAX_ACTOR_WIDTH = 500;
 const VAN_PERIOD_MS = 47_000;
 const VAN_UNITS_PER_MS = 0.24;
+const VAN_BOUNDS = { left: -10, top: 700, width: 440, height: 230 };
+const FORKLIFT_BOUNDS = { left: -10, top: 630, width: 210, height: 155 };
+
+// At a constant distance, movement on a cylindrical panorama is a pure translation.
+const drawVanSprite = createCachedLayer(VAN_BOUNDS, (context) =>
+  drawVan(new Painter(context, { panoramaX: 0, distance: 22.4, yaw: -0.12 })),
+);
+const drawForkliftSprite = createCachedLayer(FORKLIFT_BOUNDS, (context) =>
+  drawForklift(new Painter(context, { panoramaX: 0, distance: 30, yaw: -0.25 })),
+);
+
+function drawSprite(context: Context, panoramaX: number, draw: (context: Context) => void): void {
+  context.save();
+  context.translate(panoramaX, 0);
+  draw(context);
+  context.restore();
+}
 
 /** The position on a constant-speed round trip from `left` to `right` and back. */
 function computeRoundTrip(timeMs: number, periodMs: number, left: number, right: number) {
@@ -15,33 +32,30 @@ function computeRoundTrip(timeMs: number, periodMs: number, left: number, right:
 }
 
 /** Draws the moving objects. Their routes are in front of the static site, so none is occluded. */
-export function drawActors(
-  context: Context,
-  { timeMs, motion }: SceneView,
-  viewport: Viewport,
-): void {
-  const centerX = viewport.left + viewport.width / 2;
+export function drawActors(context: Context, view: SceneView, viewport: Rectangle): void {
+  const { timeMs } = view;
   const swing = Math.sin(timeMs / 170);
 
-  function drawIfVisible(pose: Pose, draw: (painter: Painter) => void): void {
-    const isVisible = Math.abs(pose.panoramaX - centerX) < viewport.width / 2 + MAX_ACTOR_WIDTH;
-    if (isVisible) draw(new Painter(context, pose));
+  drawSprite(context, 1160 + 270 * Math.sin(timeMs / 4500), drawForkliftSprite);
+
+  if (view.motion) {
+    const { left, width } = viewport;
+    const visitorPosition = computeRoundTrip(
+      timeMs,
+      12_000,
+      left + width * 0.3,
+      left + width * 0.7,
+    );
+    drawPerson(
+      new Painter(context, { ...visitorPosition, distance: 26.8 }),
+      OUTFITS.visitor,
+      -swing,
+    );
   }
 
-  const forkliftX = 1190 + 290 * Math.sin(timeMs / 4500);
-  drawIfVisible({ panoramaX: forkliftX, distance: 30, yaw: -0.25 }, drawForklift);
+  const walkerPosition = computeRoundTrip(timeMs, 110_000, 100, PANORAMA_WIDTH - 100);
+  drawPerson(new Painter(context, { ...walkerPosition, distance: 25.2 }), OUTFITS.staff, swing);
 
-  if (motion) {
-    const range = viewport.width / 5;
-    const trip = computeRoundTrip(timeMs, 12_000, centerX - range, centerX + range);
-    drawPerson(new Painter(context, { ...trip, distance: 26.8 }), OUTFITS.visitor, -swing);
-  }
-
-  const walkerTrip = computeRoundTrip(timeMs, 110_000, 100, PANORAMA_WIDTH - 100);
-  drawIfVisible({ ...walkerTrip, distance: 25.2 }, (painter) =>
-    drawPerson(painter, OUTFITS.staff, swing),
-  );
-
-  const vanX = (timeMs % VAN_PERIOD_MS) * VAN_UNITS_PER_MS - MAX_ACTOR_WIDTH;
-  drawIfVisible({ panoramaX: vanX, distance: 21.5, yaw: -0.12 }, drawVan);
+  const vanX = (timeMs % VAN_PERIOD_MS) * VAN_UNITS_PER_MS - VAN_BOUNDS.width;
+  drawSprite(context, vanX, drawVanSprite);
 }

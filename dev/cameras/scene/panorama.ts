@@ -1,4 +1,4 @@
-import { createCanvas, type Canvas } from '@napi-rs/canvas';
+import { createCachedLayer } from './cachedLayer';
 import { drawCarPark } from './site/carPark';
 import type { Context } from './site/drawing';
 import { drawGarden } from './site/garden';
@@ -8,12 +8,9 @@ import { drawOffice } from './site/office';
 import { drawWarehouse } from './site/warehouse';
 import { PANORAMA_HEIGHT, PANORAMA_WIDTH } from './viewport';
 
-const panoramaCache = new Map<string, Canvas>();
+const BOUNDS = { left: 0, top: 0, width: PANORAMA_WIDTH, height: PANORAMA_HEIGHT };
 
-function renderPanorama(resolution: number, isNight: boolean): Canvas {
-  const canvas = createCanvas(PANORAMA_WIDTH * resolution, PANORAMA_HEIGHT * resolution);
-  const context = canvas.getContext('2d');
-  context.scale(resolution, resolution);
+function drawSite(context: Context, isNight: boolean): void {
   drawBackdrop(context, isNight);
   drawPaving(context);
   drawFence(context);
@@ -23,15 +20,7 @@ function renderPanorama(resolution: number, isNight: boolean): Canvas {
   drawCarPark(context);
   drawOffice(context);
   drawFlowerBorder(context);
-  return canvas;
 }
 
-/** Draws the static site in panorama coordinates. `scale` is output pixels per panorama unit. */
-export function drawPanorama(context: Context, scale: number, isNight: boolean): void {
-  // Two resolutions, because bilinear sampling aliases when it reduces by more than half.
-  const resolution = scale > 1 ? 2 : 1;
-  const cacheKey = `${resolution}:${isNight}`;
-  const panorama = panoramaCache.get(cacheKey) ?? renderPanorama(resolution, isNight);
-  panoramaCache.set(cacheKey, panorama);
-  context.drawImage(panorama, 0, 0, PANORAMA_WIDTH, PANORAMA_HEIGHT);
-}
+export const drawDayPanorama = createCachedLayer(BOUNDS, (context) => drawSite(context, false));
+export const drawNightPanorama = createCachedLayer(BOUNDS, (context) => drawSite(context, true));

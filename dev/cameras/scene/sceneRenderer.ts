@@ -2,7 +2,7 @@ import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import { drawActors } from './actors';
 import { drawCaption, drawLighting } from './effects';
 import { drawFrameCode } from './frameCode';
-import { drawPanorama } from './panorama';
+import { drawDayPanorama, drawNightPanorama } from './panorama';
 import { computeViewport, type SceneName, type SceneView } from './viewport';
 
 const JPEG_QUALITY = 82;
@@ -16,6 +16,7 @@ interface SceneRendererOptions {
 
 export interface SceneRenderer {
   renderJpeg(view: SceneView): Promise<Buffer>;
+  /** Native memory is released between event loop turns, so a loop must yield between frames. */
   renderRgba(view: SceneView): Buffer;
 }
 
@@ -32,7 +33,8 @@ export function createSceneRenderer(options: SceneRendererOptions): SceneRendere
     if (view.flip) context.transform(-1, 0, 0, -1, width, height);
     context.scale(scale, scale);
     context.translate(-viewport.left, -viewport.top);
-    drawPanorama(context, scale, view.nightMode);
+    if (view.nightMode) drawNightPanorama(context);
+    else drawDayPanorama(context);
     drawActors(context, view, viewport);
     context.restore();
     drawLighting(context, view);

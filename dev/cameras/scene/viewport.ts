@@ -28,7 +28,7 @@ export const DEFAULT_VIEW: SceneView = {
 };
 
 /** A rectangle in panorama coordinates. */
-export interface Viewport {
+export interface Rectangle {
   left: number;
   top: number;
   width: number;
@@ -40,14 +40,14 @@ export const PANORAMA_HEIGHT = 1120;
 const MAX_MAGNIFICATION = 4;
 
 const VANTAGES = {
-  yard: { centerX: 1800, centerY: 570, width: 1200, panRange: 1200, tiltRange: 210 },
+  yard: { centerX: 1800, centerY: 558, width: 1200, panRange: 1200, tiltRange: 210 },
   dock: { centerX: 1180, centerY: 600, width: 1040, panRange: 600, tiltRange: 200 },
   lobby: { centerX: 2530, centerY: 630, width: 660, panRange: 600, tiltRange: 200 },
   carPark: { centerX: 3130, centerY: 630, width: 760, panRange: 90, tiltRange: 200 },
   garden: { centerX: 410, centerY: 620, width: 740, panRange: 40, tiltRange: 200 },
 };
 
-export function computeViewport(scene: SceneName, view: SceneView, aspectRatio: number): Viewport {
+export function computeViewport(scene: SceneName, view: SceneView, aspectRatio: number): Rectangle {
   const vantage = VANTAGES[scene];
   const width = vantage.width / MAX_MAGNIFICATION ** view.zoom;
   const height = width / aspectRatio;

@@ -23,6 +23,17 @@ export function fillEllipse(context: Context, [x, y]: Vector2, radii: Vector2, f
   context.fill();
 }
 
+export function drawOvalShadow(context: Context, center: Vector2, radii: Vector2): void {
+  context.save();
+  context.transform(radii[0], 0, 0, radii[1], ...center);
+  const gradient = context.createRadialGradient(0, 0, 0.5, 0, 0, 1);
+  gradient.addColorStop(0, '#16224650');
+  gradient.addColorStop(1, '#16224600');
+  context.fillStyle = gradient;
+  context.fillRect(-1, -1, 2, 2);
+  context.restore();
+}
+
 /** Blends a #rrggbb `color` towards sunlight (`amount` up to 1) or shade (down to -1). */
 export function shadeColor(color: string, amount: number): string {
   const target = amount > 0 ? [255, 243, 208] : [20, 32, 62];

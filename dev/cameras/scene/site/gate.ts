@@ -1,6 +1,5 @@
-import { Path2D } from '@napi-rs/canvas';
 import { PANORAMA_WIDTH } from '../viewport';
-import { setFill, type Context, type Vector3 } from './drawing';
+import type { Context, Vector3 } from './drawing';
 import { Painter, parseProfile } from './painter';
 import { drawPerson, OUTFITS } from './people';
 import { drawShrub } from './plants';
@@ -16,9 +15,6 @@ import {
   YELLOW,
 } from './props';
 
-const APPROACH_ROAD =
-  'M1740 606C1752 575 1765 550 1810 528S1850 494 1806 480H1816C1880 492 1890 512 1880 532S1905 580 1920 606Z';
-
 export function drawFence(context: Context): void {
   for (let panoramaX = 0; panoramaX < PANORAMA_WIDTH; panoramaX += 60) {
     const isGateway = panoramaX >= 1740 && panoramaX < 1920;
@@ -31,7 +27,8 @@ export function drawFence(context: Context): void {
 }
 
 function drawDriveway(painter: Painter): void {
-  painter.fillGround([-3.6, -29.6], [7.2, 30], ['#8d9199', '#737884']);
+  painter.fillGround([-3.6, -32.9], [7.2, 33.8], ['#8d9199', '#707581']);
+  for (let x = -3.25; x < 3; x += 1) painter.fillGround([x, -31.5], [0.5, 1.7], WHITE);
   for (let z = -27; z < 12; z += 4) painter.fillGround([-0.06, z], [0.12, 1.8], WHITE);
   for (const x of [-3.4, 3.3]) painter.fillGround([x, -29.4], [0.1, 29], '#e9c04f');
   painter.fillGround([-3.2, -12], [3, 0.5], WHITE);
@@ -75,11 +72,9 @@ function drawGatehouse(painter: Painter): void {
 
 export function drawGate(context: Context): void {
   const painter = new Painter(context, { panoramaX: 1830, distance: 56, yaw: 0.03 });
-  setFill(context, ['#c6c9b4', '#a3a7a6', '#8d9199'], 478, 606);
-  context.fill(new Path2D(APPROACH_ROAD));
   drawDriveway(painter);
   drawBarrier(painter);
-  drawLampPost(context, { panoramaX: 1680, distance: 50 }, 7.5);
+  drawLampPost(context, { panoramaX: 1695, distance: 50 }, 7.5);
   drawGatehouse(new Painter(context, { panoramaX: 2012, distance: 45, yaw: 0.42 }));
   const guardPose = { panoramaX: 1992, distance: 42.5, isMirrored: true };
   drawPerson(new Painter(context, guardPose), OUTFITS.staff, 0.2);

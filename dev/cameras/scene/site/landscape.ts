@@ -1,7 +1,11 @@
+import { Path2D } from '@napi-rs/canvas';
 import { PANORAMA_HEIGHT, PANORAMA_WIDTH } from '../viewport';
 import { createRandom, fillEllipse, setFill, type Context, type Fill } from './drawing';
 import { computeGroundY, HORIZON_Y, Painter } from './painter';
 import { drawShrub, drawTree } from './plants';
+
+const APPROACH_ROAD =
+  'M1740 606C1752 575 1765 550 1810 528S1850 494 1806 480H1816C1880 492 1890 512 1880 532S1905 580 1920 606Z';
 
 function fillBand(context: Context, top: number, bottom: number, fill: Fill): void {
   setFill(context, fill, top, bottom);
@@ -14,8 +18,10 @@ function fillRing(context: Context, farDistance: number, nearDistance: number, f
 
 function drawClouds(context: Context): void {
   const getRandom = createRandom(11);
-  for (let x = 60; x < PANORAMA_WIDTH; x += getRandom(90, 210)) {
-    const baseY = getRandom(70, 350);
+  const baselines = [310, 130, 345, 215];
+  for (let index = 0; index * 130 < PANORAMA_WIDTH; index++) {
+    const x = index * 130 + getRandom(0, 50);
+    const baseY = (baselines[index % baselines.length] ?? 0) + getRandom(-25, 15);
     const size = (480 - baseY) * getRandom(0.25, 0.4);
     context.beginPath();
     for (let offset = -1; offset <= 1; offset += 0.25) {
@@ -68,13 +74,15 @@ export function drawBackdrop(context: Context, isNight: boolean): void {
   drawHills(context, -42, 330, ['#d5cf8c', '#a9bf78']);
   drawHedgerow(context, 500, 8, '#648f6c');
   fillBand(context, HORIZON_Y + 90, PANORAMA_HEIGHT, ['#a9bf78', '#7fab52', '#679a48', '#487c3e']);
+  setFill(context, ['#c6c9b4', '#a3a7a6', '#8d9199'], 478, 606);
+  context.fill(new Path2D(APPROACH_ROAD));
   const getRandom = createRandom(5);
   for (let panoramaX = 0; panoramaX < PANORAMA_WIDTH; panoramaX += getRandom(80, 140)) {
     const isBehindBuildings = panoramaX > 820 && panoramaX < 2800;
     if (isBehindBuildings) continue;
     drawTree(context, { panoramaX, distance: getRandom(66, 80) }, getRandom(7, 12), '#5c8f62');
   }
-  drawTree(context, { panoramaX: 1660, distance: 72 }, 9, '#5c8f62');
+  drawTree(context, { panoramaX: 1600, distance: 72 }, 9, '#5c8f62');
   drawTree(context, { panoramaX: 2050, distance: 78 }, 9, '#b9a044');
   drawTree(context, { panoramaX: 2140, distance: 66 }, 11, '#568c52');
   if (isNight) fillBand(context, 0, 640, ['#000000f4', '#000000f0', '#000000e0', '#00000000']);

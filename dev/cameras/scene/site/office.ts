@@ -1,4 +1,4 @@
-import { createRandom, type Context } from './drawing';
+import { createRandom, fillEllipse, type Context } from './drawing';
 import { Painter } from './painter';
 import { drawShrub, drawTree } from './plants';
 import { CHARCOAL, drawWindow, GLASS, LIT_GLASS, TEAL, WHITE } from './props';
@@ -70,5 +70,7 @@ export function drawOffice(context: Context): void {
       drawShrub(painter, [x + offset, 0.5, -6.5], 0.45, '#ee7f9d');
     }
   }
+  fillEllipse(context, [2235, 703], [58, 13], ['#efe8d8', '#c4bba8']);
+  fillEllipse(context, [2235, 701.5], [53, 10], ['#7fab52', '#679a48']);
   drawTree(context, { panoramaX: 2235, distance: 36 }, 5.2, '#74a03e');
 }

@@ -1,4 +1,4 @@
-import { fillEllipse, shadeColor, type Vector3 } from './drawing';
+import { drawOvalShadow, shadeColor, type Vector3 } from './drawing';
 import { parseProfile, type Painter } from './painter';
 import { CHARCOAL, WHITE } from './props';
 
@@ -31,7 +31,7 @@ function drawArm(painter: Painter, swing: number, outfit: Outfit): void {
 /** Draws a person facing +x. `swing`, from -1 to 1, is the position of the limbs in the stride. */
 export function drawPerson(painter: Painter, outfit: Outfit, swing: number): void {
   painter.drawBillboard([0, 0, 0], (context) => {
-    fillEllipse(context, [0.3, 0.02], [0.65, 0.09], '#16224640');
+    drawOvalShadow(context, [0.3, 0.02], [0.8, 0.12]);
   });
   drawArm(painter, swing, outfit);
   drawLeg(painter, -swing, CHARCOAL);

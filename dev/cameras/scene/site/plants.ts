@@ -1,4 +1,4 @@
-import { createRandom, fillEllipse, shadeColor } from './drawing';
+import { createRandom, drawOvalShadow, fillEllipse, shadeColor } from './drawing';
 import type { Context, Vector2, Vector3 } from './drawing';
 import { Painter, type Pose } from './painter';
 
@@ -22,9 +22,7 @@ export function drawTree(context: Context, pose: Pose, height: number, color = L
   const painter = new Painter(context, pose);
   const getRandom = createRandom(Math.round(pose.panoramaX * 7919));
   painter.drawBillboard([0, 0, 0], () => {
-    for (const radius of [0.3 * height, 0.36 * height, 0.42 * height]) {
-      fillEllipse(context, [height * 0.2, 0.1], [radius, radius * 0.16], '#1622461a');
-    }
+    drawOvalShadow(context, [height * 0.2, 0.1], [height * 0.48, height * 0.08]);
   });
   const fork: Vector3 = [0, height * 0.26, 0];
   painter.strokeLine([0, 0.1, 0], fork, height * 0.042, '#57443a');
@@ -46,7 +44,7 @@ export function drawTree(context: Context, pose: Pose, height: number, color = L
 export function drawShrub(painter: Painter, base: Vector3, radius: number, flowerColor?: string) {
   const getRandom = createRandom(Math.round((base[0] + radius) * 7919));
   painter.drawBillboard(base, (context) => {
-    fillEllipse(context, [radius * 0.4, 0.05], [radius * 1.3, radius * 0.3], '#16224630');
+    drawOvalShadow(context, [radius * 0.4, 0.05], [radius * 1.5, radius * 0.36]);
     drawFoliage(context, [0, -radius * 0.65], radius, '#478546');
     if (!flowerColor) return;
     for (let index = 0; index < 16; index++) {

@@ -77,7 +77,7 @@ export function drawWarehouse(context: Context): void {
     drawPallet(palletPainter, [0, 0, 0], layerCount);
   });
   drawLorry(new Painter(context, { panoramaX: 1300, distance: 40.5, yaw: -0.5 }));
-  drawPerson(new Painter(context, { panoramaX: 1255, distance: 38 }), OUTFITS.worker, 0.25);
-  drawCone(context, { panoramaX: 1590, distance: 33 });
-  drawCone(context, { panoramaX: 1655, distance: 33.5 });
+  drawPerson(new Painter(context, { panoramaX: 1280, distance: 36 }), OUTFITS.worker, 0.25);
+  drawCone(context, { panoramaX: 1622, distance: 32 });
+  drawCone(context, { panoramaX: 1668, distance: 33.5 });
 }
