@@ -28,7 +28,7 @@ export const imagingOperations: Operations = {
       renderFields('tt', { IrCutFilterModes: filterMode }),
     );
     return renderFields('timg', {
-      Options: call.camera.config.features.nightMode ? modes.join('') : '',
+      ImagingOptions: call.camera.config.features.nightMode ? modes.join('') : '',
     });
   },
 
