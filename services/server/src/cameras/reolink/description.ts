@@ -5,8 +5,8 @@ import type { ReolinkContext } from './reolinkContext';
 
 /** Adds the vendor API's capabilities to the ONVIF description. */
 export async function fetchDescription(context: ReolinkContext): Promise<CameraDescription> {
-  const description = await context.onvif.describeCamera();
   const channel = await getOnlineChannel(context.client, context.connection.channel);
+  const description = await context.onvif.describeCamera();
   const abilities = await context.getAbilities();
 
   const capabilities = new Set<Capability>(description.capabilities);

@@ -1,7 +1,8 @@
 import type { Clock } from '../../runtime/clock';
 import type { CameraConnection, CameraDriver } from '../cameraDriver';
+import { createLazyValue } from '../onvif/lazyValue';
 import { createOnvifDriver } from '../onvif/onvifDriver';
-import { type Abilities, fetchAbilities } from './abilities';
+import { fetchAbilities } from './abilities';
 import { fetchDescription } from './description';
 import { createFirmware } from './firmware';
 import { createOutputs } from './outputs';
@@ -16,14 +17,8 @@ export function createReolinkDriver(connection: CameraConnection, clock: Clock):
   const { origin } = new URL(connection.vendorApiUrl ?? connection.url);
   const client = createReolinkClient(origin, connection, clock);
   const onvif = createOnvifDriver(connection, clock);
-  let abilities: Abilities | null = null;
-
-  async function getAbilities() {
-    abilities ??= await fetchAbilities(client, connection);
-    return abilities;
-  }
-
-  const context: ReolinkContext = { client, onvif, connection, clock, getAbilities };
+  const abilities = createLazyValue(() => fetchAbilities(client, connection));
+  const context: ReolinkContext = { client, onvif, connection, clock, getAbilities: abilities.get };
   const sdCard = createSdCard(context);
 
   return {
@@ -33,14 +28,10 @@ export function createReolinkDriver(connection: CameraConnection, clock: Clock):
     sdCard,
     firmware: createFirmware(client),
     describeCamera() {
-      abilities = null;
+      abilities.reset();
       return fetchDescription(context);
     },
-    async getStatus() {
-      // Video, alarms and PTZ use ONVIF, so the camera is online only if both services answer.
-      await onvif.getStatus();
-      return fetchStatus(context, sdCard.getSdStatus);
-    },
+    getStatus: () => fetchStatus(context, sdCard.getSdStatus),
     async close() {
       await Promise.all([onvif.close(), client.close()]);
     },

@@ -16,7 +16,6 @@ const ERRORS: { codes: number[]; kind: CameraErrorKind; reason: string }[] = [
   { codes: [-8], kind: 'timeout', reason: 'timeout inside the device' },
   { codes: [-99], kind: 'unreachable', reason: 'channel offline' },
   { codes: [-30], kind: 'refused', reason: 'firmware is already current' },
-  { codes: [-102], kind: 'refused', reason: 'firmware download failed' },
 ];
 
 const replySchema = z.tuple([

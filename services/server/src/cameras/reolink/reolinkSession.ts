@@ -7,7 +7,8 @@ import { acknowledgementSchema, postCommand } from './reolinkRequest';
 
 const RENEWAL_LEASE_FRACTION = 0.9;
 const LOGOUT_TIMEOUT_MS = 1000;
-const INITIAL_BACKOFF_MS = 60_000;
+/** Allows four refused logins in 30 minutes. More can lock the account. */
+const INITIAL_BACKOFF_MS = 3 * 60_000;
 const MAX_BACKOFF_MS = 30 * 60_000;
 
 const loginSchema = z.object({

@@ -46,6 +46,9 @@ export async function fetchStatus(
 ): Promise<CameraStatus> {
   const { sleep } = await getOnlineChannel(context.client, context.connection.channel);
   const { hasBattery, hasWifi, hasSdSlot } = await context.getAbilities();
+  // Video and PTZ need ONVIF to be up too, but its profile discovery may wake a battery camera.
+  if (!hasBattery) await context.onvif.getStatus();
+
   const battery = hasBattery ? await getBatteryStatus(context) : {};
   const signal = hasWifi ? await getSignalStatus(context) : {};
   const sdStatus = hasSdSlot ? await getSdStatus().catch(ignoreRejectedCommand) : undefined;
