@@ -37,6 +37,8 @@ export async function createPictureSource(camera: CameraState): Promise<PictureS
   // Imported on demand, so that a camera with no scene never loads the canvas library.
   const { createSceneRenderer } = await import('./scene');
   const renderer = createSceneRenderer({ scene, label, ...PICTURE_SIZE });
+  // The first wide and the first zoomed frame block the event loop, so draw them before listening.
+  for (const zoom of [0, 1]) renderer.renderRgba({ ...getSceneView(camera), zoom });
   return {
     captureJpeg: () => renderer.renderJpeg(getSceneView(camera)),
     captureRgba: () => renderer.renderRgba(getSceneView(camera)),
