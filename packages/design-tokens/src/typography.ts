@@ -22,4 +22,7 @@ export const typography = {
   mono: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20 },
 } as const;
 
+/** Caps for the bars that never scroll, so that large text leaves room for the content. */
+export const maxFontScales = { header: 1.4, tab: 1.3 } as const;
+
 export type TextVariant = keyof typeof typography;

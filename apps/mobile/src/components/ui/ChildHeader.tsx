@@ -1,4 +1,4 @@
-import { spacing } from '@tiltwatch/design-tokens';
+import { maxFontScales, spacing } from '@tiltwatch/design-tokens';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,16 +19,17 @@ interface ChildHeaderProps {
 
 export function ChildHeader({ title, subtitle, onBack, actions, surface }: ChildHeaderProps) {
   const { t } = useTranslation('ui');
+  const textProps = { surface, numberOfLines: 2, maxFontSizeMultiplier: maxFontScales.header };
 
   return (
     <Card surface={surface} style={styles.header}>
       <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} surface={surface} ghost />
       <View style={styles.titles}>
-        <AppText role="heading" variant="heading" surface={surface} numberOfLines={2}>
+        <AppText role="heading" aria-level={1} variant="heading" {...textProps}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone="secondary" surface={surface} numberOfLines={2}>
+          <AppText variant="caption" tone="secondary" {...textProps}>
             {subtitle}
           </AppText>
         ) : null}

@@ -9,6 +9,8 @@ import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 
+const MAX_TEXT_WIDTH = 360;
+
 interface EmptyCardProps {
   title: string;
   message?: string;
@@ -38,7 +40,7 @@ export function EmptyCard({
       <View style={[styles.summary, isStacked && styles.summaryStacked]}>
         {icon ? <IconTile icon={icon} tone={tone} large /> : illustration}
         <View style={[styles.texts, isStacked && styles.textsStacked]}>
-          <AppText role="heading" variant="title" centered={isStacked}>
+          <AppText role="heading" aria-level={2} variant="title" centered={isStacked}>
             {title}
           </AppText>
           {message ? (
@@ -61,7 +63,7 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   summaryStacked: { flexDirection: 'column', paddingVertical: spacing.md },
   texts: { flexShrink: 1, gap: spacing.sm },
-  textsStacked: { width: '100%', maxWidth: sizes.dialogWidth },
+  textsStacked: { width: '100%', maxWidth: MAX_TEXT_WIDTH },
   action: { alignSelf: 'flex-start', marginTop: spacing.md },
   actionStacked: { alignSelf: 'center' },
 });

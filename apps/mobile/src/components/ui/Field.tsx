@@ -9,6 +9,7 @@ import {
 } from '@tiltwatch/design-tokens';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Search from 'lucide-react-native/icons/search';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
@@ -28,17 +29,19 @@ interface FieldProps extends Omit<TextInputProps, 'style' | 'secureTextEntry' | 
   /** Masks the text, and adds a button that reveals it. */
   secure?: boolean;
   mono?: boolean;
+  /** Shows a search icon, and the label as the placeholder. */
+  search?: boolean;
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, hint, error, secure, mono, ...inputProps }: FieldProps) {
+export function Field({ label, hint, error, secure, mono, search, ...inputProps }: FieldProps) {
   const { t } = useTranslation('ui');
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
     <View style={styles.field}>
-      <AppText variant="label">{label}</AppText>
+      {!search && <AppText variant="label">{label}</AppText>}
       <View
         style={[
           styles.frame,
@@ -47,9 +50,15 @@ export function Field({ label, hint, error, secure, mono, ...inputProps }: Field
           Boolean(error) && styles.invalid,
         ]}
       >
+        {search && (
+          <View style={styles.searchIcon}>
+            <Search size={sizes.icon} color={colors.textSecondary} />
+          </View>
+        )}
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
+          placeholder={search ? label : undefined}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           {...(secure && SECURE_INPUT_PROPS)}
@@ -111,5 +120,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  searchIcon: { marginLeft: spacing.lg, marginRight: -spacing.sm },
   mono: { fontFamily: fonts.mono },
 });

@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   label: { flexShrink: 1 },
-  slider: { height: sizes.touchTarget },
+  // As a row, the library's wrapper stretches Android's short SeekBar to the full touch target.
+  slider: { flexDirection: 'row', height: sizes.touchTarget },
   inlineSlider: { flex: 1, minWidth: sizes.touchTarget },
 });

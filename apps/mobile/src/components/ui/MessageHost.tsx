@@ -53,7 +53,7 @@ function Toast({ message: { message, tone } }: ToastProps) {
   const Icon = TONE_ICONS[tone];
 
   return (
-    <View style={[styles.container, { marginTop: safeArea.top }]}>
+    <View style={[styles.container, { marginTop: safeArea.top + sizes.row }]}>
       <View role="alert" style={styles.toast}>
         <View aria-hidden>
           <Icon size={sizes.icon} color={glassTones[tone].foreground} />
@@ -67,7 +67,7 @@ function Toast({ message: { message, tone } }: ToastProps) {
 }
 
 const styles = StyleSheet.create({
-  // Touches pass through, so a message never blocks the header under it.
+  // Touches pass through, so a message never blocks the controls under it.
   container: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -60,6 +60,7 @@ function OptionList<Value extends OptionValue>({
       {isSearchable && (
         <View style={styles.search}>
           <Field
+            search
             label={t('search')}
             value={query}
             onChangeText={setQuery}
@@ -99,7 +100,7 @@ function OptionList<Value extends OptionValue>({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  search: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   // A constant height keeps the search field still while the results change.
   searchableList: { height: 420 },
   listContent: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },

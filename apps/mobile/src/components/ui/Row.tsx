@@ -47,23 +47,19 @@ export function Row({
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <AppText
-            variant="bodyStrong"
-            tone={tone === 'danger' ? 'danger' : 'default'}
-            style={styles.text}
-          >
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" tone={tone === 'danger' ? 'danger' : 'default'}>
             {title}
           </AppText>
-          {value ? (
-            <AppText tone="secondary" style={styles.text}>
-              {value}
+          {subtitle ? (
+            <AppText variant="caption" tone="secondary">
+              {subtitle}
             </AppText>
           ) : null}
         </View>
-        {subtitle ? (
-          <AppText variant="caption" tone="secondary">
-            {subtitle}
+        {value ? (
+          <AppText tone="secondary" style={styles.text}>
+            {value}
           </AppText>
         ) : null}
       </View>
@@ -106,10 +102,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   reducedEndPadding: { paddingRight: spacing.md },
-  texts: { flex: 1 },
-  titleLine: {
+  texts: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   light: { backgroundColor: colors.background },
   dark: { backgroundColor: colors.stage },
-  header: { gap: spacing.sm, zIndex: 1 },
+  header: { gap: spacing.sm },
   contentAboveFooter: { paddingBottom: spacing.lg },
   footer: { flexGrow: 0 },
 });

@@ -20,7 +20,13 @@ export function Section({ title, footnote, children }: SectionProps) {
   return (
     <View style={styles.section}>
       {title ? (
-        <AppText role="heading" variant="label" tone="secondary" style={styles.title}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="label"
+          tone="secondary"
+          style={styles.title}
+        >
           {title}
         </AppText>
       ) : null}

@@ -25,7 +25,7 @@ export function Sheet({ visible, title, onClose, scrollable = true, children }: 
 
   const header = (
     <View style={styles.header}>
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText role="heading" aria-level={2} variant="title" style={styles.title}>
         {title}
       </AppText>
       <IconButton icon={X} label={t('close')} onPress={onClose} ghost />

@@ -1,4 +1,4 @@
-import { colors, elevation, radius, sizes, spacing } from '@tiltwatch/design-tokens';
+import { colors, elevation, maxFontScales, radius, sizes, spacing } from '@tiltwatch/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +8,6 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
-// The largest scale at which four labels fit a 320 px window. iOS shows them larger on long press.
-const MAX_FONT_SCALE = 1.3;
 
 interface TabButtonProps {
   label: string;
@@ -44,14 +42,19 @@ export function TabButton({
       <AppText
         variant="small"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.tab}
         style={{ color }}
       >
         {label}
       </AppText>
       {badgeCount > 0 && (
         <View style={[styles.badge, !isCompactHeight && styles.badgeOverIcon]}>
-          <AppText variant="small" surface="dark" centered maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText
+            variant="small"
+            surface="dark"
+            centered
+            maxFontSizeMultiplier={maxFontScales.tab}
+          >
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </AppText>
         </View>

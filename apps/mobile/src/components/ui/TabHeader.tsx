@@ -1,4 +1,4 @@
-import { sizes, spacing } from '@tiltwatch/design-tokens';
+import { maxFontScales, sizes, spacing } from '@tiltwatch/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,16 +17,16 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
   return (
     <View style={[styles.header, isCompactHeight && styles.headerCompact]}>
       <View style={[styles.titles, isCompactHeight && styles.titlesCompact]}>
-        {/* Both platforms scale large titles less than body text. */}
         <AppText
           role="heading"
+          aria-level={1}
           variant={isCompactHeight ? 'title' : 'largeTitle'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScales.header}
         >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone="secondary">
+          <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={maxFontScales.header}>
             {subtitle}
           </AppText>
         ) : null}
