@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { CameraDriver } from '../cameraDriver';
+import { requireFeature } from '../cameraError';
 import type { ReolinkContext } from './reolinkContext';
 import { acknowledgementSchema, ignoreRejectedCommand } from './reolinkRequest';
 
@@ -29,7 +30,9 @@ export function createVolume({
       return talk === undefined ? { speaker } : { speaker, talk };
     },
     async setVolume(levels) {
-      if (!(await findAudioConfig())) return onvif.setVolume(levels);
+      const config = await findAudioConfig();
+      if (!config) return onvif.setVolume(levels);
+      if (levels.talk !== undefined) requireFeature(config.talkAndReplyVolume, 'talk volume');
       await client.sendCommand({
         name: 'SetAudioCfg',
         param: { AudioCfg: { channel, volume: levels.speaker, talkAndReplyVolume: levels.talk } },

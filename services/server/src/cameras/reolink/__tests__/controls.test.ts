@@ -45,7 +45,7 @@ describe('siren state', () => {
     expect(await driver.getOutputs()).toMatchObject({ siren: false });
   });
 
-  it('comes from the ONVIF relay if one is assigned', async () => {
+  it('is set through the ONVIF relay if one is assigned', async () => {
     const clock = createManualClock();
     const camera = await startSimulatedBatteryCamera({ clock, features: { relays: true } });
     onTestFinished(() => camera.close());
@@ -70,6 +70,15 @@ describe('volume', () => {
     const { driver } = await connectToFixedReplies({ GetAudioCfg: { AudioCfg: { volume: 35 } } });
 
     expect(await driver.getVolume()).toStrictEqual({ speaker: 35 });
+  });
+
+  it('fails as unsupported when setting a talk level that the camera lacks', async () => {
+    const { driver } = await connectToFixedReplies({
+      GetAudioCfg: { AudioCfg: { volume: 35 } },
+      SetAudioCfg: { rspCode: 200 },
+    });
+
+    await expect(driver.setVolume({ talk: 10 })).rejects.toMatchObject({ kind: 'unsupported' });
   });
 
   it('uses ONVIF when the firmware has no GetAudioCfg', async () => {
