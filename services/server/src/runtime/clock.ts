@@ -35,3 +35,8 @@ export function sleep(clock: Clock, delayMs: number, signal?: AbortSignal): Prom
 export function getBackoffMs(failureCount: number, initialMs: number, maxMs: number): number {
   return Math.min(initialMs * 2 ** Math.max(failureCount - 1, 0), maxMs);
 }
+
+/** Shortens an interval by up to 40%, so that hundreds of cameras do not stay in step. */
+export function applyJitter(intervalMs: number): number {
+  return Math.round(intervalMs * (1 - 0.4 * Math.random()));
+}

@@ -1,0 +1,26 @@
+import { EventEmitter } from 'node:events';
+import type { Device, FeedEvent } from '@tiltwatch/contracts';
+
+/** Who receives a feed event. Every given field must match, so an empty audience is everyone. */
+export interface Audience {
+  deviceId?: string;
+  userId?: string;
+  sessionId?: string;
+}
+
+interface ServerEvents {
+  /** A user's row, sessions or assignments changed in the database. Null means any user's may have. */
+  'database.userChanged': [userId: string | null];
+  'database.devicesChanged': [];
+  /** A camera's record, status or activity changed. */
+  'camera.changed': [device: Device];
+  'feed.opened': [session: { id: string; userId: string }];
+  'feed.publish': [audience: Audience, event: FeedEvent];
+}
+
+/** Carries changes between the server's directories. Listeners run synchronously and must not throw. */
+export type EventBus = EventEmitter<ServerEvents>;
+
+export function createEventBus(): EventBus {
+  return new EventEmitter<ServerEvents>().setMaxListeners(0);
+}
