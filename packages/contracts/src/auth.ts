@@ -57,6 +57,13 @@ export const authEndpoints = {
     body: sessionTokenSchema,
     response: vmsSessionSchema,
   }),
+  getSession: defineEndpoint({
+    method: 'GET',
+    path: '/auth/session',
+    access: 'view',
+    summary: 'Returns the user of the bearer token.',
+    response: vmsSessionSchema.pick({ userId: true, username: true, permissions: true }),
+  }),
   refreshSession: defineEndpoint({
     method: 'POST',
     path: '/auth/refresh',

@@ -9,7 +9,9 @@ export const LIMITS = {
   maxPageSize: 200,
   maxSocketsPerUser: 32,
   maxRequestsPerSessionPerMinute: 12_000,
-  maxFailedSignInsPerWindow: 10,
-  maxFailedPairingsPerWindow: 20,
+  maxRequestsPerAddressPerMinute: 120_000,
+  maxFailedSignInsPerUsername: 10,
+  maxFailedSignInsPerAddress: 200,
+  maxFailedPairingsPerUser: 20,
   failureWindowMs: 10 * 60_000,
 } as const;

@@ -1,0 +1,60 @@
+import { isDeepStrictEqual } from 'node:util';
+import { applyJitter, sleep } from '../runtime/clock';
+import { coalesceCalls } from '../runtime/coalesceCalls';
+import type { ServerContext } from '../serverContext';
+import type { Camera } from './camera';
+import type { CameraWorker } from './cameraRegistry';
+import { saveDeviceStatus } from './statusQueries';
+
+const ONLINE_CHECK_INTERVAL_MS = 10_000;
+const OFFLINE_CHECK_INTERVAL_MS = 3000;
+const CONFIRMATION_DELAY_MS = 1000;
+const LAST_SEEN_RESOLUTION_MS = 60_000;
+
+/** Keeps a camera's status current, in memory and in the database. */
+export function watchStatus(
+  { database, clock, cameras }: ServerContext,
+  camera: Camera,
+): CameraWorker {
+  const { tasks } = camera;
+  let savedStatus = camera.status;
+
+  const saveStatus = coalesceCalls(async () => {
+    const { status } = camera;
+    if (status === savedStatus) return;
+    await saveDeviceStatus(database, camera.id, status);
+    savedStatus = status;
+  });
+
+  /** A camera may come back from an outage with other firmware and capabilities. */
+  async function refreshDescription(): Promise<void> {
+    const description = await camera.driver.describeCamera();
+    if (isDeepStrictEqual(description, camera.record.description)) return;
+    await cameras.updateRecord(camera.id, { description });
+  }
+
+  async function confirmOutage(): Promise<void> {
+    // One lost request must not take the controls away from everyone who is watching.
+    await sleep(clock, CONFIRMATION_DELAY_MS, tasks.signal);
+    const hasAnswered = await camera.refreshStatus();
+    if (!hasAnswered && !tasks.signal.aborted) camera.updateStatus({ online: false });
+  }
+
+  async function checkStatus(): Promise<void> {
+    const wasOnline = camera.status.online;
+    const hasAnswered = await camera.refreshStatus();
+    if (wasOnline && !hasAnswered) await confirmOutage();
+    if (!wasOnline && hasAnswered && !camera.status.asleep) await refreshDescription();
+    if (clock.now() - savedStatus.lastSeenAt.getTime() >= LAST_SEEN_RESOLUTION_MS)
+      await saveStatus();
+  }
+
+  const getIntervalMs = () =>
+    applyJitter(camera.status.online ? ONLINE_CHECK_INTERVAL_MS : OFFLINE_CHECK_INTERVAL_MS);
+  tasks.repeatTask('check status', getIntervalMs, checkStatus);
+
+  return {
+    handleChange: () => tasks.retryTask('save status', saveStatus),
+    close: saveStatus,
+  };
+}

@@ -1,0 +1,3 @@
+import type { ServerContext } from '../serverContext';
+
+export function startSteering(_context: ServerContext): void {}
