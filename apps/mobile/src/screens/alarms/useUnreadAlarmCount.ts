@@ -1,0 +1,3 @@
+export function useUnreadAlarmCount(): number {
+  return 0;
+}

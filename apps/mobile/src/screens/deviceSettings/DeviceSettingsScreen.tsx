@@ -1,0 +1,3 @@
+export function DeviceSettingsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LiveViewScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MediaScreen() {
+  return null;
+}

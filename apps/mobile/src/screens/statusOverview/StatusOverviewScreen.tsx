@@ -1,0 +1,3 @@
+export function StatusOverviewScreen() {
+  return null;
+}

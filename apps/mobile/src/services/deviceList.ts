@@ -1,0 +1,75 @@
+import { QueryObserver, type Query } from '@tanstack/react-query';
+import { endpoints, type Device } from '@tiltwatch/contracts';
+import { subscribeToFeed } from './eventFeed';
+import type { RequestOptions } from './httpTransport';
+import { clearImageCache } from './imageCache';
+import { saveOfflineCache } from './offlineCache';
+import { getQueryOptions, queryClient, updateQueryData } from './queryCache';
+import type { Session } from './session';
+
+// The feed keeps the list current, so a screen that mounts need not ask again.
+export const deviceListOptions = {
+  ...getQueryOptions(endpoints.listDevices, {}),
+  refetchOnMount: false,
+  retryOnMount: false,
+};
+const { queryKey } = deviceListOptions;
+
+export function getCachedDevices(): Device[] {
+  return queryClient.getQueryData(queryKey)?.items ?? [];
+}
+
+/** Adds or replaces a device in the cached list. */
+export function storeDevice(device: Device): void {
+  const previousName = getCachedDevices().find(({ id }) => id === device.id)?.name;
+  updateQueryData(queryKey, (page) => {
+    const isListed = page.items.some(({ id }) => id === device.id);
+    const items = isListed
+      ? page.items.map((item) => (item.id === device.id ? device : item))
+      : [...page.items, device];
+    return { ...page, items };
+  });
+  // The server decides the order.
+  if (device.name !== previousName)
+    void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+}
+
+export function removeDevice(deviceId: string): void {
+  updateQueryData(queryKey, (page) => ({
+    ...page,
+    items: page.items.filter(({ id }) => id !== deviceId),
+  }));
+}
+
+/** Drops every reply and picture that may hold something of a device that has left the account. */
+function purgeRemovedDevices(session: Session, remainingIds: Set<string>): void {
+  const isSafeToKeep = (query: Query) => {
+    const [path, input] = query.queryKey as [string, RequestOptions | undefined];
+    return path === endpoints.listDevices.path || remainingIds.has(input?.params?.deviceId ?? '');
+  };
+  void queryClient.resetQueries({ predicate: (query) => !isSafeToKeep(query) });
+  saveOfflineCache(session);
+  clearImageCache();
+}
+
+/** Fetches the device list, and keeps it current from the feed. */
+export function startDeviceSync(session: Session): () => void {
+  let previousDevices = getCachedDevices();
+
+  const unsubscribers = [
+    subscribeToFeed('device.added', ({ device }) => storeDevice(device)),
+    subscribeToFeed('device.updated', ({ device }) => storeDevice(device)),
+    subscribeToFeed('device.removed', ({ deviceId }) => removeDevice(deviceId)),
+    // Comparing lists also finds a device that was removed while the app was closed.
+    new QueryObserver(queryClient, { ...deviceListOptions, refetchOnMount: true }).subscribe(
+      ({ data }) => {
+        if (!data || data.items === previousDevices) return;
+        const remainingIds = new Set(data.items.map(({ id }) => id));
+        const hasLostDevice = previousDevices.some(({ id }) => !remainingIds.has(id));
+        previousDevices = data.items;
+        if (hasLostDevice) purgeRemovedDevices(session, remainingIds);
+      },
+    ),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
