@@ -4,6 +4,7 @@ import {
   getServiceEndpoints,
   type ServiceEndpoints,
 } from './deviceService';
+import type { LazyValue } from './lazyValue';
 import { createLoginError, NotAuthorizedError } from './loginGuard';
 import { type ChannelProfiles, selectChannelProfiles } from './mediaProfiles';
 import { getPtzConfiguration, type PtzConfiguration } from './ptzConfiguration';
@@ -33,8 +34,28 @@ export async function discoverCamera(soap: SoapClient, channel: number): Promise
 }
 
 /** True if `error` shows that the camera was reconfigured after discovery. */
-export function isStaleDiscoveryError(error: unknown): boolean {
+function isStaleDiscoveryError(error: unknown): boolean {
   return (
     error instanceof SoapFaultError && error.codes.some((code) => STALE_TOKEN_CODES.includes(code))
   );
+}
+
+export type CommandRunner = <Args extends unknown[], Result>(
+  command: (soap: SoapClient, discovery: Discovery, ...args: Args) => Promise<Result>,
+  ...args: Args
+) => Promise<Result>;
+
+/** Runs each command with the cached discovery, and resets it if a fault shows that it is stale. */
+export function createCommandRunner(
+  soap: SoapClient,
+  discovery: LazyValue<Discovery>,
+): CommandRunner {
+  return async (command, ...args) => {
+    try {
+      return await command(soap, await discovery.get(), ...args);
+    } catch (error) {
+      if (isStaleDiscoveryError(error)) discovery.reset();
+      throw error;
+    }
+  };
 }

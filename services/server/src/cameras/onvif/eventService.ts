@@ -7,6 +7,7 @@ import type { SoapParameters } from './soapRequest';
 import { ignoreRefusal } from './soapResponse';
 import {
   createElement,
+  detachElement,
   findElement,
   findElements,
   findText,
@@ -29,7 +30,8 @@ const LIFETIME_MS = 60_000;
 const PULL_WAIT_MS = 8000;
 const PULL_TIMEOUT_MS = PULL_WAIT_MS + 5000;
 const UNSUBSCRIBE_TIMEOUT_MS = 1000;
-const MESSAGE_LIMIT = 64;
+const MESSAGE_LIMIT = 32;
+const MAX_REFERENCE_PARAMETERS = 8;
 
 export interface PullPoint {
   address: string;
@@ -65,12 +67,13 @@ export async function createPullPoint(
   );
   const reference = requireElement(response, 'SubscriptionReference');
   const address = requireElement(reference, 'Address');
+  const parameters = findElement(reference, 'ReferenceParameters')?.children ?? [];
   const readTimeMs = (path: string) => Date.parse(findText(response, path) ?? '');
   const grantedMs = readTimeMs('TerminationTime') - readTimeMs('CurrentTime');
   return {
     address: address.text,
     path: getRequestPath(parseUri(address)),
-    referenceParameters: findElement(reference, 'ReferenceParameters')?.children ?? [],
+    referenceParameters: parameters.slice(0, MAX_REFERENCE_PARAMETERS).map(detachElement),
     lifetimeMs: grantedMs > 0 ? Math.min(grantedMs, LIFETIME_MS) : LIFETIME_MS,
   };
 }

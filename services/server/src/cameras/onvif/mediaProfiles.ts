@@ -81,22 +81,24 @@ async function listProfiles(
 }
 
 /** Returns the video source tokens in channel order, including channels that have no profile. */
-async function listSourceTokens(
-  soap: SoapClient,
-  { media }: ServiceEndpoints,
-  profiles: MediaProfile[],
-) {
+async function listSourceTokens(soap: SoapClient, { media }: ServiceEndpoints) {
   const response = media && (await ignoreRefusal(soap.callOperation(media, 'GetVideoSources')));
-  const listedTokens = findElements(response, 'VideoSources').map(
-    ({ attributes }) => attributes.token ?? '',
-  );
-  const profileTokens = [...new Set(profiles.map(({ sourceToken }) => sourceToken))];
-  return profileTokens.some((token) => listedTokens.includes(token)) ? listedTokens : profileTokens;
+  return findElements(response, 'VideoSources').map(({ attributes }) => attributes.token ?? '');
 }
 
 /** Ranks by encoding, then by PTZ. Ties keep the camera's order, which has the main stream first. */
 function rankProfile({ encoding, configurationTokens }: MediaProfile): number {
   return RANKED_ENCODINGS.indexOf(encoding) * 2 + (configurationTokens.PTZ ? 1 : 0);
+}
+
+/** Returns the profiles of `channel`, best first. */
+function filterByChannel(profiles: MediaProfile[], listedTokens: string[], channel: number) {
+  const profileTokens = [...new Set(profiles.map(({ sourceToken }) => sourceToken))];
+  const isListUsable = profileTokens.some((token) => listedTokens.includes(token));
+  const channelToken = (isListUsable ? listedTokens : profileTokens)[channel];
+  return profiles
+    .filter(({ sourceToken }) => sourceToken === channelToken)
+    .sort((left, right) => rankProfile(right) - rankProfile(left));
 }
 
 function getEventSourceTokens({ sourceToken, configurationTokens }: MediaProfile): string[] {
@@ -108,20 +110,18 @@ export async function selectChannelProfiles(
   endpoints: ServiceEndpoints,
   channel: number,
 ): Promise<ChannelProfiles> {
+  const profiles = await listProfiles(soap, endpoints.media, 1);
+  const sourceTokens = await listSourceTokens(soap, endpoints);
   // The Media service cannot describe H.265, so such a profile is complete only in Media2.
-  const profiles = [
-    ...(await listProfiles(soap, endpoints.media, 1)),
-    ...(await listProfiles(soap, endpoints.media2, 2)),
-  ];
-  const sourceTokens = await listSourceTokens(soap, endpoints, profiles);
-  const candidates = profiles
-    .filter(({ sourceToken }) => sourceToken === sourceTokens[channel])
-    .sort((left, right) => rankProfile(right) - rankProfile(left));
+  if (filterByChannel(profiles, sourceTokens, channel)[0]?.encoding !== 'H264') {
+    profiles.push(...(await listProfiles(soap, endpoints.media2, 2)));
+  }
+  const candidates = filterByChannel(profiles, sourceTokens, channel);
   const [videoProfile] = candidates;
   if (!videoProfile) {
     throw new CameraError(
       'unsupported',
-      `The camera has no video profile for channel ${channel}. It reports ${sourceTokens.length} channel(s), numbered from 0.`,
+      `The camera has no video profile for channel ${channel}. Channels are numbered from 0.`,
     );
   }
 

@@ -1,24 +1,20 @@
 import type { Clock } from '../../runtime/clock';
 import type { CameraConnection, CameraDriver } from '../cameraDriver';
 import { createCameraHttpClient } from '../cameraHttp';
-import { runWithDeadline } from '../deadline';
 import { describeCamera } from './cameraDescription';
 import { getSettings, getVolume, setVolume, updateSettings } from './cameraSettings';
 import { getDeviceInformation, rebootDevice } from './deviceService';
-import { discoverCamera, type Discovery, isStaleDiscoveryError } from './discovery';
+import { createCommandRunner, discoverCamera, type Discovery } from './discovery';
 import { subscribeToEvents } from './eventSubscription';
 import { createLazyValue } from './lazyValue';
 import { getStreamUri, requestKeyframe } from './mediaService';
+import { createMoveClient } from './moveClient';
 import { goToPreset, savePreset } from './ptzPresets';
-import { getPtzStatus, startMove, stopMove } from './ptzService';
+import { getPtzStatus } from './ptzService';
 import { createRelayOutputs } from './relayOutputs';
 import { createSnapshotClient } from './snapshotClient';
 import { createSoapClient, type SoapClient } from './soapClient';
 import { createTalkClient } from './talkClient';
-
-// Both cover discovery and retries too, so a command that has timed out is never sent later.
-const MOVE_DEADLINE_MS = 1000;
-const STOP_DEADLINE_MS = 2000;
 
 async function getStreamUrl(
   soap: SoapClient,
@@ -43,18 +39,7 @@ export function createOnvifDriver(connection: CameraConnection, clock: Clock): C
   const outputs = createRelayOutputs(soap, connection, clock);
   const snapshots = createSnapshotClient(soap, discovery, onvifHttp, webHttp);
   const talk = createTalkClient(soap, connection, clock);
-
-  async function runCommand<Args extends unknown[], Result>(
-    command: (soap: SoapClient, discovery: Discovery, ...args: Args) => Promise<Result>,
-    ...args: Args
-  ): Promise<Result> {
-    try {
-      return await command(soap, await discovery.get(), ...args);
-    } catch (error) {
-      if (isStaleDiscoveryError(error)) discovery.reset();
-      throw error;
-    }
-  }
+  const runCommand = createCommandRunner(soap, discovery);
 
   return {
     describeCamera() {
@@ -75,14 +60,7 @@ export function createOnvifDriver(connection: CameraConnection, clock: Clock): C
     getStreamUrl: () => runCommand(getStreamUrl, connection),
     requestKeyframe: () => runCommand(requestKeyframe),
 
-    startMove: (velocity) =>
-      runWithDeadline(clock, { host, timeoutMs: MOVE_DEADLINE_MS }, (signal) =>
-        runCommand(startMove, velocity, signal),
-      ),
-    stopMove: () =>
-      runWithDeadline(clock, { host, timeoutMs: STOP_DEADLINE_MS }, (signal) =>
-        runCommand(stopMove, signal),
-      ),
+    ...createMoveClient(soap, runCommand, host, clock),
     getPtzStatus: () => runCommand(getPtzStatus),
     savePreset: (token) => runCommand(savePreset, token),
     goToPreset: (token) => runCommand(goToPreset, token),

@@ -15,10 +15,11 @@ import { getRequestPath } from './xmlValues';
 
 const DEVICE_NAMESPACE = 'http://www.onvif.org/ver10/device/wsdl';
 const DEFAULT_TIMEOUT_MS = 5000;
-const DEFAULT_MAX_BYTES = 256 * 1024;
+/** Parsing XML blocks the event loop, so the size limits are tight. */
+const DEFAULT_MAX_BYTES = 128 * 1024;
 
 /** For replies that grow with a recorder's channel count. */
-export const LARGE_REPLY_OPTIONS = { timeoutMs: 10_000, maxBytes: 2 * 1024 * 1024 };
+export const LARGE_REPLY_OPTIONS = { timeoutMs: 10_000, maxBytes: 512 * 1024 };
 
 export interface SoapOptions {
   /** Defaults to `<namespace>/<operation>`. */

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Credentials } from '../challengeAuth';
-import { createElement, serializeXml, type XmlElement } from './xml';
+import { createElement, detachElement, serializeXml, type XmlElement } from './xml';
 
 const WSS_PREFIX = 'http://docs.oasis-open.org/wss/2004/01/oasis-200401-wss';
 
@@ -11,7 +11,7 @@ export interface SoapEndpoint {
 
 /**
  * The children of the operation's element, in order. An array becomes the parameter's children, a
- * single element is renamed to the parameter, and `undefined` is omitted.
+ * parsed element is renamed to the parameter, and `undefined` is omitted.
  */
 export type SoapParameters = Record<string, string | XmlElement | XmlElement[] | undefined>;
 
@@ -41,7 +41,7 @@ function createParameterElements(parameters: SoapParameters): XmlElement[] {
     const name = `op:${localName}`;
     if (value === undefined) return [];
     if (typeof value === 'string' || Array.isArray(value)) return createElement(name, value);
-    return { ...value, name };
+    return { ...detachElement(value), name };
   });
 }
 

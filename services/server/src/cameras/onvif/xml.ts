@@ -9,8 +9,8 @@ export interface XmlElement {
   /** Includes the prefix. */
   name: string;
   attributes: Attributes;
-  /** The `xmlns` attributes in scope, so that a parsed element can be sent back in a request. */
-  namespaces: Attributes;
+  /** Set on parsed elements only. */
+  parent?: XmlElement;
   children: XmlElement[];
   text: string;
 }
@@ -33,33 +33,23 @@ const parser = new XMLParser({
   entityDecoder: new EntityDecoder({ numericAllowed: true }),
 });
 
-function fromOrderedNodes(nodes: OrderedNode[], parentNamespaces: Attributes): XmlElement[] {
+function fromOrderedNodes(nodes: OrderedNode[], parent?: XmlElement): XmlElement[] {
   const elements: XmlElement[] = [];
   for (const node of nodes) {
-    const attributes = node[':@'] ?? {};
-    const declarations = Object.entries(attributes).filter(([name]) => /^xmlns(:|$)/.test(name));
-    const namespaces = declarations.length
-      ? { ...parentNamespaces, ...Object.fromEntries(declarations) }
-      : parentNamespaces;
     for (const [name, content] of Object.entries(node)) {
       if (!Array.isArray(content)) continue;
+      const attributes = node[':@'] ?? {};
       const text = content.map((child) => child['#text'] ?? '').join('');
-      const children = fromOrderedNodes(content, namespaces);
-      elements.push({ name, attributes, namespaces, children, text });
+      const element: XmlElement = { name, attributes, parent, children: [], text };
+      element.children = fromOrderedNodes(content, element);
+      elements.push(element);
     }
   }
   return elements;
 }
 
-function toOrderedNode(element: XmlElement, parentNamespaces: Attributes): OrderedNode {
-  const { name, attributes, namespaces, children, text } = element;
-  const declarations = Object.entries(namespaces).filter(
-    ([prefix, uri]) => parentNamespaces[prefix] !== uri,
-  );
-  return {
-    [name]: [{ '#text': text }, ...children.map((child) => toOrderedNode(child, namespaces))],
-    ':@': { ...Object.fromEntries(declarations), ...attributes },
-  };
+function toOrderedNode({ name, attributes, children, text }: XmlElement): OrderedNode {
+  return { [name]: [{ '#text': text }, ...children.map(toOrderedNode)], ':@': attributes };
 }
 
 /** Returns the root element. */
@@ -70,14 +60,14 @@ export function parseXml(xml: string): XmlElement | undefined {
   }
   try {
     // The library types its result as `any`.
-    return fromOrderedNodes(parser.parse(xml) as OrderedNode[], {})[0];
+    return fromOrderedNodes(parser.parse(xml) as OrderedNode[])[0];
   } catch {
     throw new CameraError('bad_reply', "The camera's reply is not well-formed XML.");
   }
 }
 
 export function serializeXml(element: XmlElement): string {
-  return builder.build([toOrderedNode(element, {})]);
+  return builder.build([toOrderedNode(element)]);
 }
 
 export function createElement(
@@ -86,8 +76,26 @@ export function createElement(
   attributes: Attributes = {},
 ): XmlElement {
   return typeof content === 'string'
-    ? { name, attributes, namespaces: {}, children: [], text: content }
-    : { name, attributes, namespaces: {}, children: content, text: '' };
+    ? { name, attributes, children: [], text: content }
+    : { name, attributes, children: content, text: '' };
+}
+
+function getNamespacesInScope(element: XmlElement | undefined): Attributes {
+  if (!element) return {};
+  const declarations = Object.entries(element.attributes).filter(([name]) =>
+    /^xmlns(:|$)/.test(name),
+  );
+  return { ...getNamespacesInScope(element.parent), ...Object.fromEntries(declarations) };
+}
+
+function copyElement({ name, attributes, children, text }: XmlElement): XmlElement {
+  return { name, attributes, children: children.map(copyElement), text };
+}
+
+/** Copies a parsed element with the namespaces that it inherits, for use in a request. */
+export function detachElement(element: XmlElement): XmlElement {
+  const attributes = { ...getNamespacesInScope(element), ...element.attributes };
+  return { ...copyElement(element), attributes };
 }
 
 export function stripPrefix(qualifiedName: string): string {

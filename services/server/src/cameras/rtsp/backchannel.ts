@@ -70,7 +70,7 @@ function createTalkChannel(
     await sleep(clock, session.keepAliveIntervalMs, signal);
     while (!signal.aborted) {
       try {
-        await connection.sendRequest({ ...session.request, method: 'OPTIONS' });
+        await connection.sendRequest({ ...session.request, method: 'SET_PARAMETER' });
       } catch (error) {
         if (isCameraError(error, 'timeout')) connection.destroy();
       }

@@ -1,0 +1,46 @@
+import { onTestFinished } from 'vitest';
+import {
+  RELAY_TOKENS,
+  type SimulatedCameraOptions,
+  startSimulatedCamera,
+} from '../../../../../../dev/cameras';
+import { createManualClock } from '../../../../../../test/support/manualClock';
+import type { Clock } from '../../../runtime/clock';
+import type { CameraConnection } from '../../cameraDriver';
+import { createOnvifDriver } from '../onvifDriver';
+
+export const ZERO_VELOCITY = { pan: 0, tilt: 0, zoom: 0 };
+export const PAN_RIGHT = { pan: 1, tilt: 0, zoom: 0 };
+export const ACTIVE_SIGNAL = new AbortController().signal;
+
+export function createTestDriver(
+  connection: Partial<CameraConnection> & { url: string },
+  clock: Clock,
+) {
+  const defaults = {
+    username: 'admin',
+    password: 'secret',
+    channel: 0,
+    rtspPort: null,
+    vendorApiUrl: null,
+    sirenRelayToken: RELAY_TOKENS.siren,
+    lightRelayToken: RELAY_TOKENS.light,
+  };
+  const driver = createOnvifDriver({ ...defaults, ...connection }, clock);
+  onTestFinished(driver.close);
+  return driver;
+}
+
+/** Starts a simulated camera and its driver on one manual clock. */
+export async function startSimulatedDriver(
+  options: SimulatedCameraOptions = {},
+  connection: Partial<CameraConnection> = {},
+) {
+  const clock = createManualClock();
+  const camera = await startSimulatedCamera({ clock, ...options });
+  onTestFinished(() => camera.close());
+  const { url, username, password, rtspPort } = camera;
+  const driver = createTestDriver({ url, username, password, rtspPort, ...connection }, clock);
+  const listOperations = () => camera.getRequests().map(({ operation }) => operation);
+  return { camera, driver, clock, listOperations };
+}
