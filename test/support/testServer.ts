@@ -49,6 +49,8 @@ export async function startTestServer({
     DATABASE_URL: testDatabase.url,
     TILTWATCH_SECRET: 'a secret that only the tests ever use',
     TILTWATCH_DATA_DIR: await mkdtemp(path.join(tmpdir(), 'tiltwatch-test-')),
+    // The result of a test must not depend on how full the disk is.
+    TILTWATCH_MIN_FREE_MB: '0',
     ...overrides,
   };
   const logLines: string[] = [];

@@ -35,6 +35,7 @@ export const feedEventSchema = z.discriminatedUnion('type', [
   defineEvent('settings.changed', { deviceId: idSchema }),
   defineEvent('jobs.changed', { deviceId: idSchema, jobs: deviceJobsSchema }),
   defineEvent('alarm.created', { alarm: alarmSchema }),
+  defineEvent('alarm.notification', { alarm: alarmSchema }),
   defineEvent('alarm.updated', { alarm: alarmSchema.omit({ read: true }) }),
   defineEvent('alarm.read', { alarmId: idSchema }),
   defineEvent('alarm.deleted', { alarmId: idSchema }),

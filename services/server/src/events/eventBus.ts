@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { Device, FeedEvent } from '@tiltwatch/contracts';
+import type { Device, FeedEvent, StorageStatus } from '@tiltwatch/contracts';
 
 /** Who receives a feed event. Every given field must match, so an empty audience is everyone. */
 export interface Audience {
@@ -14,6 +14,9 @@ interface ServerEvents {
   'database.devicesChanged': [];
   /** A camera's record, status or activity changed. */
   'camera.changed': [device: Device];
+  /** True from the start of the server's own move until the camera has stopped or arrived. */
+  'steering.motionChanged': [deviceId: string, isMoving: boolean];
+  'storage.changed': [storage: StorageStatus];
   'feed.opened': [session: { id: string; userId: string }];
   'feed.publish': [audience: Audience, event: FeedEvent];
 }

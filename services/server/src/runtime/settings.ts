@@ -20,10 +20,17 @@ export interface Settings {
   /** The addresses whose X-Forwarded-For header is believed. */
   trustedProxies: string[];
   logLevel: string;
+  /** Null means that nothing is deleted by age. */
+  retentionDays: number | null;
+  minFreeBytes: number;
+  timelapseIntervalMs: number;
   mediaMtx: MediaMtxSettings | null;
 }
 
-const PORT_RULE = 'must be a port number from 0 to 65535';
+function createIntegerSchema(min: number, max: number) {
+  const rule = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(rule).int(rule).min(min, rule).max(max, rule);
+}
 
 function createHttpUrlSchema(defaultUrl: string) {
   return z
@@ -44,12 +51,10 @@ const environmentSchema = z.object({
     .min(32, 'must have 32 characters or more'),
   TILTWATCH_DATA_DIR: z.string('is required: the directory where images are kept'),
   HOST: z.string().trim().default('127.0.0.1'),
-  PORT: z.coerce
-    .number(PORT_RULE)
-    .int(PORT_RULE)
-    .min(0, PORT_RULE)
-    .max(65535, PORT_RULE)
-    .default(4400),
+  PORT: createIntegerSchema(0, 65535).default(4400),
+  TILTWATCH_RETENTION_DAYS: createIntegerSchema(1, 3650).optional(),
+  TILTWATCH_MIN_FREE_MB: createIntegerSchema(0, 1_000_000_000).default(2048),
+  TILTWATCH_TIMELAPSE_SEC: createIntegerSchema(10, 86_400).default(300),
   TRUSTED_PROXIES: z
     .string()
     .default('127.0.0.0/8,::1')
@@ -99,6 +104,9 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     port: values.PORT,
     trustedProxies: values.TRUSTED_PROXIES,
     logLevel: values.LOG_LEVEL,
+    retentionDays: values.TILTWATCH_RETENTION_DAYS ?? null,
+    minFreeBytes: values.TILTWATCH_MIN_FREE_MB * 1024 * 1024,
+    timelapseIntervalMs: values.TILTWATCH_TIMELAPSE_SEC * 1000,
     mediaMtx: values.MEDIAMTX_PASSWORD
       ? {
           apiUrl: values.MEDIAMTX_API_URL,

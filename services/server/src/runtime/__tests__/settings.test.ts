@@ -24,7 +24,7 @@ test('names every missing setting at once', () => {
 test.each([
   [{ TILTWATCH_SECRET: 'short' }, 'TILTWATCH_SECRET must have 32 characters or more'],
   [{ DATABASE_URL: 'mysql://localhost' }, 'DATABASE_URL must start with postgres://'],
-  [{ PORT: 'http' }, 'PORT must be a port number'],
+  [{ PORT: 'http' }, 'PORT must be a whole number from 0 to 65535'],
   [{ TRUSTED_PROXIES: 'everyone' }, 'TRUSTED_PROXIES must be a comma-separated list'],
   [{ MEDIAMTX_API_URL: 'http://127.0.0.1:9997' }, 'MEDIAMTX_PASSWORD is required'],
 ])('rejects %j', (override, expectedMessage) => {
