@@ -9,6 +9,11 @@ import Video, {
 import type { VideoPlayerProps } from '../src/platform';
 import { addPlaybackRestoredListener } from './audioSession';
 
+interface ProgressEvent extends OnProgressData {
+  /** Missing from the library's type. On Android: program date-time in ms, negative if unknown. */
+  currentPlaybackTime?: number;
+}
+
 const PROGRESS_INTERVAL_MS = 250;
 
 /** For ExoPlayer. The target live offset comes from the playlist's PART-HOLD-BACK. */
@@ -50,9 +55,8 @@ export function VideoPlayer({
     if (!paused) return addPlaybackRestoredListener(() => videoRef.current?.resume());
   }, [paused]);
 
-  function handleProgress({ currentTime, currentPlaybackTime }: OnProgressData) {
-    // ExoPlayer's currentTime is relative to the sliding live window, so it also changes during a
-    // stall. currentPlaybackTime is the program date-time in ms, and negative until it is known.
+  function handleProgress({ currentTime, currentPlaybackTime }: ProgressEvent) {
+    // ExoPlayer's currentTime is relative to the sliding live window, so it changes during a stall.
     if (Platform.OS !== 'android' || format !== 'hls') onProgress(currentTime);
     else if (currentPlaybackTime && currentPlaybackTime > 0) onProgress(currentPlaybackTime / 1000);
   }
