@@ -6,7 +6,7 @@ export interface Credentials {
 }
 
 /** Answers the Basic and Digest challenges (RFC 7617, RFC 7616) that HTTP and RTSP share. */
-export interface ChallengeAuthenticator {
+interface ChallengeAuthenticator {
   /** Caches the strongest supported `WWW-Authenticate` challenge. Returns false if there is none. */
   acceptChallenge(headerValues: string | string[] | undefined): boolean;
   clearChallenge(): void;

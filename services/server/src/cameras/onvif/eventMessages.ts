@@ -16,7 +16,7 @@ const RELAY_TOPIC = 'Device/Trigger/Relay';
 const STATE_ITEM_NAME = /^(State|LogicalState|IsMotion|Motion)$/i;
 const ACTIVE_VALUE = /^(true|1|active)$/i;
 
-export interface EventFilter {
+interface EventFilter {
   otherChannelTokens: string[];
   relayAssignments: RelayAssignment[];
 }

@@ -33,7 +33,7 @@ const UNSUBSCRIBE_TIMEOUT_MS = 1000;
 const MESSAGE_LIMIT = 32;
 const MAX_REFERENCE_PARAMETERS = 8;
 
-export interface PullPoint {
+interface PullPoint {
   address: string;
   path: string;
   /** Sent back as SOAP headers. Axis cameras identify the subscription by these alone. */

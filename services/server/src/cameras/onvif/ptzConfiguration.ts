@@ -8,7 +8,7 @@ import { clampToRange, parseDurationMs, parseRange, type Range } from './xmlValu
 /** The camera stops by itself this long after a move, in case the server dies. */
 const MOVE_TIMEOUT_MS = 1000;
 
-export interface PtzSpace {
+interface PtzSpace {
   uri: string;
   xRange: Range;
   yRange: Range;

@@ -1,6 +1,6 @@
 import { type MediaDescription, parse as parseSdp } from 'sdp-transform';
 
-export type G711Codec = 'PCMU' | 'PCMA';
+type G711Codec = 'PCMU' | 'PCMA';
 
 const SAMPLE_RATE = 8000;
 const MAX_PAYLOAD_TYPE = 127;

@@ -21,7 +21,7 @@ interface RtpSenderOptions {
   sendPacket(packet: Buffer): void;
 }
 
-export interface RtpSender {
+interface RtpSender {
   writeSamples(samples: Int16Array): void;
   /** Pads the last packet with silence, and resolves once the queue is empty. */
   flushQueue(): Promise<void>;
