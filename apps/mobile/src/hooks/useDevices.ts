@@ -13,3 +13,8 @@ export function useDevice(deviceId: string): Device | undefined {
     select: (page) => page.items.find(({ id }) => id === deviceId),
   }).data;
 }
+
+/** Does not re-render when a listed device changes. */
+export function useDeviceCountQuery() {
+  return useQuery({ ...deviceListOptions, select: (page) => page.items.length });
+}

@@ -1,0 +1,80 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyCard, type ButtonProps } from '../ui';
+import type { ListName } from './listName';
+import { NoDevicesCard } from './NoDevicesCard';
+import type { ListState } from './useListState';
+
+interface EmptyContent {
+  title: string;
+  message?: string;
+  icon?: LucideIcon;
+  action?: ButtonProps;
+}
+
+interface ListPlaceholderProps {
+  list: ListName;
+  state: ListState;
+  skeleton: ReactNode;
+  /** For an account that has devices, but no items in this list. */
+  noItems?: EmptyContent;
+  /** For a filter that matches no items. */
+  noMatches?: EmptyContent;
+}
+
+/** Renders every state of a list except `content`, for which it renders nothing. */
+export function ListPlaceholder({
+  list,
+  state,
+  skeleton,
+  noItems,
+  noMatches,
+}: ListPlaceholderProps) {
+  const { t } = useTranslation(['listStates', 'ui']);
+
+  switch (state.kind) {
+    case 'content':
+      return null;
+    case 'loading':
+      return skeleton;
+    case 'noDevices':
+      return <NoDevicesCard list={list} />;
+    case 'noItems':
+      return noItems && <EmptyCard {...noItems} />;
+    case 'noMatches':
+      return noMatches && <EmptyCard icon={SearchX} tone="neutral" {...noMatches} />;
+    case 'failed':
+      return (
+        <EmptyCard
+          icon={CloudAlert}
+          tone="danger"
+          title={t(`${list}.failed`)}
+          message={state.errorMessage ?? undefined}
+          action={{ label: t('ui:retry'), onPress: state.refetch }}
+        />
+      );
+    case 'offlineNoCache':
+      return (
+        <EmptyCard
+          icon={WifiOff}
+          tone="warning"
+          title={t('offlineNoCacheTitle')}
+          message={t(`${list}.offlineNoCache`)}
+        />
+      );
+    case 'offlineEmptyCache':
+      return (
+        <EmptyCard
+          icon={CloudOff}
+          tone="neutral"
+          title={t('offlineEmptyCacheTitle')}
+          message={t(`${list}.offlineEmptyCache`)}
+        />
+      );
+  }
+}

@@ -1,0 +1,4 @@
+export { ListBanners } from './ListBanners';
+export { ListPlaceholder } from './ListPlaceholder';
+export { useListState, type ListState } from './useListState';
+export { usePullToRefresh } from './usePullToRefresh';

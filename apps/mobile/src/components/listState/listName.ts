@@ -1,0 +1,1 @@
+export type ListName = 'devices' | 'alarms' | 'recordings' | 'photos' | 'timelapse' | 'status';

@@ -1,0 +1,55 @@
+import { radius, sizes, spacing } from '@tiltwatch/design-tokens';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { Button, Card } from '../ui';
+import type { Selection } from './useSelection';
+
+interface SelectionBarProps {
+  selection: Selection;
+  /** Opens the caller's confirmation. */
+  onDelete: () => void;
+}
+
+/** The action bar of an active multi-select. Pass it as a `Screen`'s footer. */
+export function SelectionBar({ selection, onDelete }: SelectionBarProps) {
+  const { t } = useTranslation(['listStates', 'ui']);
+  const isOffline = useIsOffline();
+  const selectedCount = selection.selectedIds.size;
+
+  return (
+    <Card role="toolbar" style={styles.bar}>
+      <Button
+        label={t('ui:cancel')}
+        variant="secondary"
+        compact
+        onPress={selection.exitSelection}
+        style={styles.button}
+      />
+      <Button
+        label={t('deleteSelected', { selectedCount })}
+        icon={Trash}
+        variant="danger"
+        compact
+        disabled={isOffline || selectedCount === 0}
+        onPress={onDelete}
+        style={styles.button}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.tabBarWidth,
+    gap: spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radius.sheet,
+  },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,2 @@
+export { SelectionBar } from './SelectionBar';
+export { useSelection, type Selection } from './useSelection';
