@@ -6,6 +6,7 @@ import type { PermissionName, PermissionStatus } from '../../../apps/mobile/src/
 import type { PhoneState } from '../../../dev/preview/phoneState';
 import { API_PATH_PREFIX } from '../../../dev/previewServer/apiProxy';
 import { type PreviewServer, startPreviewServer } from '../../../dev/previewServer/previewServer';
+import type { TestServer } from '../../support/testServer';
 import { collectPageFaults } from './pageFaults';
 import { Touchscreen } from './touchscreen';
 import { DEFAULT_VIEWPORT, type ViewportName, VIEWPORTS } from './viewports';
@@ -25,6 +26,7 @@ export class Phone {
     readonly page: Page,
     private readonly cdp: CDPSession,
     readonly preview: PreviewServer,
+    private readonly server: TestServer,
   ) {
     this.touch = new Touchscreen(page, cdp);
     this.serverUrl = preview.url + API_PATH_PREFIX;
@@ -55,6 +57,25 @@ export class Phone {
   /** Cold-starts the app. Its storage is kept. */
   async launchApp(): Promise<void> {
     await this.page.goto(`${this.preview.url}/app.html`);
+  }
+
+  /** Stores a new session for `username`, so `user.api` is unaffected, and waits for the tabs. */
+  async launchSignedIn({ username }: { username: string }): Promise<void> {
+    const { userId, vmsToken, expiresAt, permissions } = await this.server.openSession(username);
+    await this.page.evaluate(
+      ({ token, ...session }) => {
+        window.automation.updatePhoneState({ token });
+        localStorage.setItem('tiltwatch.serverUrl', session.serverUrl);
+        localStorage.setItem('tiltwatch.session', JSON.stringify(session));
+      },
+      { token: vmsToken, userId, username, expiresAt, permissions, serverUrl: this.serverUrl },
+    );
+    await this.launchApp();
+    await this.page.getByRole('tablist').waitFor();
+  }
+
+  async openTab(name: 'Devices' | 'Alarms' | 'Media' | 'Account'): Promise<void> {
+    await this.page.getByRole('tab', { name }).tap();
   }
 
   async closeApp(): Promise<void> {
@@ -123,10 +144,10 @@ export class Phone {
 }
 
 /** Returns a phone on its home screen, with the app installed but never launched. */
-export async function startPhone(page: Page, serverUrl: string): Promise<Phone> {
-  const preview = await startPreviewServer(serverUrl);
+export async function startPhone(page: Page, server: TestServer): Promise<Phone> {
+  const preview = await startPreviewServer(server.url);
   preview.app.use(express.static(process.env.PREVIEW_BUILD_DIRECTORY!));
-  const phone = new Phone(page, await page.context().newCDPSession(page), preview);
+  const phone = new Phone(page, await page.context().newCDPSession(page), preview, server);
   await phone.closeApp();
   await phone.setViewport(DEFAULT_VIEWPORT);
   return phone;
