@@ -9,6 +9,9 @@ import {
   timestampSchema,
 } from './primitives';
 
+/** The unread count stops here. */
+export const MAX_UNREAD_ALARM_COUNT = 100;
+
 export const alarmTypeSchema = z.enum(['motion', 'sensor']);
 export type AlarmType = z.infer<typeof alarmTypeSchema>;
 
@@ -34,7 +37,7 @@ export const alarmSchema = z.object({
 export type Alarm = z.infer<typeof alarmSchema>;
 
 export const pushRegistrationSchema = z.object({
-  userId: idSchema,
+  userId: idSchema.describe("Ignored in a request: the registration is the session's user's."),
   pushToken: printableTextSchema
     .min(1)
     .max(200)
@@ -60,7 +63,7 @@ export const alarmEndpoints = {
     method: 'GET',
     path: '/alarms/unread-count',
     access: 'view',
-    summary: 'Counts the alarms that this user has not opened, up to 100.',
+    summary: `Counts the alarms that this user has not opened, up to ${MAX_UNREAD_ALARM_COUNT}.`,
     response: z.object({ unreadCount: z.int() }),
   }),
   getAlarm: defineEndpoint({
@@ -95,5 +98,13 @@ export const alarmEndpoints = {
     path: '/push/registration',
     access: 'view',
     summary: "Stops this session's notifications.",
+  }),
+  acknowledgePush: defineEndpoint({
+    method: 'POST',
+    path: '/push/acknowledgements',
+    access: 'view',
+    summary:
+      'Confirms a notification and all earlier ones of its type, so that they are not sent again.',
+    body: z.object({ alarmId: idSchema }),
   }),
 };
