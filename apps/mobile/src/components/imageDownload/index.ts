@@ -1,0 +1,2 @@
+export { PhotoPermissionSheet } from './PhotoPermissionSheet';
+export { useImageDownload } from './useImageDownload';
