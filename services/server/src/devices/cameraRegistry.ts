@@ -68,7 +68,9 @@ export function createCameraRegistry(services: CoreServices) {
 
   events.on('database.devicesChanged', () => tasks.retryTask('reload devices', reloadCameras));
   events.on('camera.changed', (device) => {
-    entries.get(device.id)?.workers.forEach((worker) => worker.handleChange?.());
+    const entry = entries.get(device.id);
+    if (!entry || entry.camera.tasks.signal.aborted) return;
+    entry.workers.forEach((worker) => worker.handleChange?.());
   });
 
   function getEntry(deviceId: string): RegistryEntry {

@@ -1,3 +1,35 @@
+import type { SteeringSettings } from '@tiltwatch/contracts';
 import type { ServerContext } from '../serverContext';
+import { listAllPresets } from './presetQueries';
+import { addPresetRoutes } from './presetRoutes';
+import { getAllSteeringSettings, getAllTours, type TourRecord } from './steeringQueries';
+import { addSteeringRoutes } from './steeringRoutes';
+import { createSteeringWorker } from './steeringWorker';
 
-export function startSteering(_context: ServerContext): void {}
+const DEFAULT_SETTINGS: SteeringSettings = {
+  reversePan: false,
+  reverseTilt: false,
+  idleAction: 'stay',
+  idleMinutes: 5,
+};
+const STOPPED_TOUR: TourRecord = { running: false, currentPresetId: null, lastStop: null };
+
+export async function startSteering(context: ServerContext): Promise<void> {
+  const { database, cameras } = context;
+  // Only this server writes these tables, so one read at start-up is enough.
+  const [presets, tours, settings] = await Promise.all([
+    listAllPresets(database),
+    getAllTours(database),
+    getAllSteeringSettings(database),
+  ]);
+
+  const getWorker = cameras.startWorkers((camera) =>
+    createSteeringWorker(context, camera, {
+      presets: presets.filter(({ deviceId }) => deviceId === camera.id),
+      tour: tours.get(camera.id) ?? STOPPED_TOUR,
+      settings: settings.get(camera.id) ?? DEFAULT_SETTINGS,
+    }),
+  );
+  addSteeringRoutes(context, getWorker);
+  addPresetRoutes(context, getWorker);
+}

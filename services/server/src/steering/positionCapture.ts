@@ -1,0 +1,84 @@
+import { isCameraError } from '../cameras/cameraError';
+import type { Camera } from '../devices/camera';
+import { resizeJpeg } from '../devices/thumbnails';
+import type { ImageKey } from '../runtime/imageStore';
+import type { CoreServices } from '../serverContext';
+import { readPtzStatus, waitUntilSettled } from './arrival';
+import { deleteFreeTokens, listFreeTokens, type PresetRecord } from './presetQueries';
+
+const SETTLE_TIMEOUT_MS = 5000;
+const THUMBNAIL_WIDTH = 320;
+
+export function getPresetThumbnailKey({
+  id,
+  deviceId,
+}: Pick<PresetRecord, 'id' | 'deviceId'>): ImageKey {
+  return { deviceId, fileName: `presets/${id}.jpg` };
+}
+
+/** Tries the point's own slot, then our freed slots, and last lets the camera choose a new one. */
+async function saveToSlot(
+  { database }: CoreServices,
+  camera: Camera,
+  ownToken: string | null,
+): Promise<string> {
+  const freeTokens = await listFreeTokens(database, camera.id);
+  for (const token of ownToken === null ? freeTokens : [ownToken, ...freeTokens]) {
+    try {
+      return await camera.driver.savePreset(token);
+    } catch (error) {
+      if (!isCameraError(error, 'preset_missing')) throw error;
+      await deleteFreeTokens(database, camera.id, [token]);
+    }
+  }
+  return camera.driver.savePreset(null);
+}
+
+async function saveWhenSettled(
+  services: CoreServices,
+  camera: Camera,
+  ownToken: string | null,
+): Promise<string> {
+  try {
+    const { moving } = await readPtzStatus(camera.driver);
+    if (moving === false) return await saveToSlot(services, camera, ownToken);
+  } catch (error) {
+    if (!isCameraError(error, 'busy')) throw error;
+  }
+  await waitUntilSettled(camera.driver, services.clock, SETTLE_TIMEOUT_MS, camera.tasks.signal);
+  return saveToSlot(services, camera, ownToken);
+}
+
+/** Returns whether it succeeded. A point is still useful without its picture. */
+async function saveThumbnail(
+  { images }: CoreServices,
+  camera: Camera,
+  presetId: string,
+): Promise<boolean> {
+  try {
+    const thumbnail = await resizeJpeg(
+      await camera.driver.takeSnapshot(camera.tasks.signal),
+      THUMBNAIL_WIDTH,
+    );
+    await images.writeImage(
+      getPresetThumbnailKey({ id: presetId, deviceId: camera.id }),
+      thumbnail,
+    );
+    return true;
+  } catch (error) {
+    camera.logger.warn({ err: error, presetId }, 'Preset thumbnail failed');
+    return false;
+  }
+}
+
+/** Saves the current position in the camera, and its view on disk. Returns the preset's new fields. */
+export async function capturePosition(
+  services: CoreServices,
+  camera: Camera,
+  preset: Pick<PresetRecord, 'id' | 'cameraToken'>,
+) {
+  const cameraToken = await saveWhenSettled(services, camera, preset.cameraToken);
+  const hasThumbnail =
+    camera.hasCapability('timelapse') && (await saveThumbnail(services, camera, preset.id));
+  return { cameraToken, hasThumbnail, savedAt: new Date(services.clock.now()) };
+}

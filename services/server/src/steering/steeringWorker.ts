@@ -1,0 +1,74 @@
+import type { FeedEvent, SteeringSettings } from '@tiltwatch/contracts';
+import pLimit from 'p-limit';
+import type { Camera } from '../devices/camera';
+import { coalesceCalls } from '../runtime/coalesceCalls';
+import type { CoreServices } from '../serverContext';
+import { createPresetEditor, type PresetEditor } from './presetEditor';
+import {
+  SteeringController,
+  type SteeringListener,
+  type StoredSteering,
+} from './steeringController';
+import { saveSteeringSettings, saveTour } from './steeringQueries';
+
+/** Connects one camera's controller to the database and the event feed. */
+export function createSteeringWorker(
+  services: CoreServices,
+  camera: Camera,
+  stored: StoredSteering,
+) {
+  const { database, events, clock } = services;
+  const publishEvent = (event: FeedEvent) =>
+    events.emit('feed.publish', { deviceId: camera.id }, event);
+  const runExclusively = pLimit(1);
+  let newestTour = stored.tour;
+  let savedTour = stored.tour;
+
+  /** The motor never waits for the database, but a reply does, so an acknowledged change is stored. */
+  const flushTour = coalesceCalls(async () => {
+    const tour = newestTour;
+    if (tour !== savedTour) await saveTour(database, camera.id, tour);
+    savedTour = tour;
+  });
+
+  const listener: SteeringListener = {
+    onSteeringChange: () =>
+      publishEvent({ type: 'steering.changed', steering: controller.getSteeringState() }),
+    onTourChange() {
+      const tour = controller.getTourState();
+      const { running, currentPresetId } = newestTour;
+      if (tour.running !== running || tour.currentPresetId !== currentPresetId) {
+        newestTour = tour;
+        camera.tasks.retryTask('save tour', flushTour);
+      }
+      publishEvent({ type: 'tour.changed', tour });
+      camera.updateActivity({ touring: tour.running });
+    },
+    onMotionChange: (isMoving) => events.emit('steering.motionChanged', camera.id, isMoving),
+    onPresetLost: (preset) => presets.markPresetLost(preset),
+    onCommandError: (error) =>
+      camera.logger.warn({ reason: String(error) }, 'Steering command failed'),
+  };
+  const controller = new SteeringController(camera, clock, listener, stored);
+  const presets: PresetEditor = createPresetEditor(services, camera, controller);
+
+  async function updateSettings(change: Partial<SteeringSettings>) {
+    const settings = { ...controller.getSteeringState().settings, ...change };
+    await saveSteeringSettings(database, camera.id, settings);
+    controller.setSettings(settings);
+    return controller.getSteeringState();
+  }
+
+  if (camera.hasCapability('ptz') || camera.hasCapability('zoom')) controller.start();
+
+  return {
+    controller,
+    presets,
+    flushTour,
+    updateSettings: (change: Partial<SteeringSettings>) => runExclusively(updateSettings, change),
+    handleChange: () => controller.handleCameraChange(),
+    close: () => controller.close().finally(flushTour),
+  };
+}
+
+export type GetSteeringWorker = (deviceId: string) => ReturnType<typeof createSteeringWorker>;
