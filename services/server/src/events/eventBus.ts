@@ -16,6 +16,10 @@ interface ServerEvents {
   'camera.changed': [device: Device];
   /** True from the start of the server's own move until the camera has stopped or arrived. */
   'steering.motionChanged': [deviceId: string, isMoving: boolean];
+  /** The camera reported a change of its siren or light. */
+  'camera.outputChanged': [deviceId: string];
+  /** A user deleted one of the alarm's frames as a photo. */
+  'alarm.frameDeleted': [alarmId: string];
   'storage.changed': [storage: StorageStatus];
   'feed.opened': [session: { id: string; userId: string }];
   'feed.publish': [audience: Audience, event: FeedEvent];
