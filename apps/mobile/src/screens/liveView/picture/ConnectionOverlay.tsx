@@ -1,0 +1,101 @@
+import type { Device } from '@tiltwatch/contracts';
+import { maxFontScales, sizes, spacing } from '@tiltwatch/design-tokens';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Spinner, useAnnouncement } from '../../../components/ui';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { describeError } from '../../../services/requestError';
+import { formatDateTime } from '../../../utils/formatTime';
+import type { LivePictureHandle } from './useLivePicture';
+
+// The picture has a fixed height, so its text cannot grow without limit.
+const TEXT_PROPS = {
+  surface: 'dark',
+  centered: true,
+  maxFontSizeMultiplier: maxFontScales.tab,
+} as const;
+
+interface MessageProps {
+  title: string;
+  detail?: string;
+  busy?: boolean;
+  children?: ReactNode;
+}
+
+function Message({ title, detail, busy, children }: MessageProps) {
+  useAnnouncement(title);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.message]}>
+      {busy && <Spinner surface="dark" />}
+      <View style={styles.text}>
+        <AppText variant="heading" {...TEXT_PROPS}>
+          {title}
+        </AppText>
+        {detail && (
+          <AppText variant="caption" tone="secondary" {...TEXT_PROPS}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface ConnectionOverlayProps {
+  device: Device;
+  picture: LivePictureHandle;
+}
+
+/** Says why there is no live picture. */
+export function ConnectionOverlay({ device, picture }: ConnectionOverlayProps) {
+  const { t } = useTranslation('livePicture');
+  const isOffline = useIsOffline();
+
+  if (!device.online) {
+    const time = formatDateTime(device.lastSeenAt);
+    return <Message title={t('deviceOffline')} detail={t('lastSeen', { time })} />;
+  }
+  switch (picture.state) {
+    case 'connecting':
+      return (
+        <Message busy title={t('connecting')} detail={device.asleep ? t('waking') : undefined} />
+      );
+    case 'reconnecting':
+      return <Message busy title={t('reconnecting')} />;
+    case 'failed':
+      return (
+        <Message
+          title={t('failed')}
+          detail={picture.openError ? describeError(picture.openError) : t('noPicture')}
+        >
+          <Button
+            compact
+            label={t('retry')}
+            icon={RotateCw}
+            disabled={isOffline}
+            onPress={picture.retry}
+          />
+        </Message>
+      );
+    case 'live':
+    case 'stopped':
+      return null;
+  }
+}
+
+const styles = StyleSheet.create({
+  message: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    // Clears the chips above, and the screen's buttons in the corners.
+    paddingTop: spacing.lg,
+    paddingHorizontal: sizes.touchTarget + spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  text: { gap: spacing.xxs, maxWidth: sizes.dialogWidth, pointerEvents: 'none' },
+});

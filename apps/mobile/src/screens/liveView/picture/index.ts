@@ -1,0 +1,2 @@
+export { LivePicture } from './LivePicture';
+export { useLivePicture, type LivePictureHandle } from './useLivePicture';

@@ -1,0 +1,50 @@
+import { buildPath, endpoints, type StreamSource } from '@tiltwatch/contracts';
+import { isCameraError } from '../cameras/cameraError';
+import type { Camera } from '../devices/camera';
+import type { ServerContext } from '../serverContext';
+import { serveStream } from './serveStream';
+import { createSnapshotLoop, type Still } from './snapshotLoop';
+import type { OpenStream, StreamRegistry } from './streamRegistry';
+
+/** Makes the device list show where the last viewer left the camera pointing. */
+async function updateThumbnail(camera: Camera, lastStill: Still | null): Promise<void> {
+  if (!camera.isAssigned || !camera.hasCapability('timelapse')) return;
+  if (lastStill) return camera.saveThumbnail(lastStill.jpeg);
+  if (!(await camera.allowsBackgroundWork())) return;
+  try {
+    await camera.saveThumbnail(await camera.driver.takeSnapshot(camera.tasks.signal));
+  } catch (error) {
+    if (!isCameraError(error)) throw error;
+  }
+}
+
+/** Serves snapshots as a live source. Returns the function that prepares it for a new stream. */
+export function startStills({ routes, cameras, clock }: ServerContext, streams: StreamRegistry) {
+  const getSnapshotLoop = cameras.startWorkers((camera) => {
+    const loop = createSnapshotLoop(camera, clock);
+    return { ...loop, close: () => void loop.stop() };
+  });
+
+  streams.events.on('lastViewerLeft', (camera) =>
+    camera.tasks.runTask('update thumbnail', () =>
+      updateThumbnail(camera, getSnapshotLoop(camera.id).stop()),
+    ),
+  );
+
+  routes.addRoute(endpoints.getStill, ({ params, query, response }) => {
+    const stream = streams.requireStream(params.grant);
+    return serveStream(stream, response, async (signal) => {
+      const afterSequence = query.frame === undefined ? 0 : stream.stillSequence;
+      const still = await getSnapshotLoop(stream.camera.id).getStill(afterSequence, signal);
+      stream.stillSequence = still.sequence;
+      response.type('jpeg').send(still.jpeg);
+    });
+  });
+
+  return function prepareStills({ camera, grant }: OpenStream): StreamSource[] {
+    if (!camera.hasCapability('timelapse')) return [];
+    // The camera works on the first snapshot while the reply travels to the app.
+    getSnapshotLoop(camera.id).start();
+    return [{ kind: 'stills', url: buildPath(endpoints.getStill, { grant }) }];
+  };
+}
