@@ -68,6 +68,8 @@ try {
   }
   checkCodegen(outputDirectory);
   checkServerBuild();
+} catch (error) {
+  reportFailure(String(error));
 } finally {
   rmSync(outputDirectory, { recursive: true, force: true });
 }

@@ -1,8 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { colors, opacity, radius, sizes, spacing, typography } from '@tiltwatch/design-tokens';
+import { colors, opacity, radius, sizes, spacing } from '@tiltwatch/design-tokens';
 import { format } from 'date-fns/format';
-import { Platform, Pressable, StyleSheet, Text } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+import { uses24HourClock } from 'react-native-localize';
+import { AppText } from '../src/components/ui';
 import type { DateTimeInputProps } from '../src/platform';
+import { formatTime } from '../src/utils/formatTime';
 
 function IosDateTimeInput({ onChange, ...pickerProps }: DateTimeInputProps) {
   return (
@@ -23,14 +26,14 @@ function AndroidDateTimeInput({
   accessibilityLabel,
   onChange,
 }: DateTimeInputProps) {
-  const text = format(value, mode === 'date' ? 'd MMM yyyy' : 'HH:mm');
+  const text = mode === 'date' ? format(value, 'd MMM yyyy') : formatTime(value);
 
   function openPicker() {
     DateTimePickerAndroid.open({
       mode,
       value,
       maximumDate,
-      is24Hour: true,
+      is24Hour: uses24HourClock(),
       onValueChange: (_event, date) => onChange(date),
     });
   }
@@ -43,7 +46,7 @@ function AndroidDateTimeInput({
       style={({ pressed }) => [styles.control, pressed && styles.pressed]}
       onPress={openPicker}
     >
-      <Text style={styles.text}>{text}</Text>
+      <AppText variant="bodyStrong">{text}</AppText>
     </Pressable>
   );
 }
@@ -60,5 +63,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   pressed: { opacity: opacity.pressed },
-  text: { ...typography.bodyStrong, color: colors.ink },
 });
