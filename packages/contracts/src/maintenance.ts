@@ -8,6 +8,11 @@ export const JOB_POLL_INTERVAL_MS = 3000;
 export const REBOOT_TIMEOUT_MS = 3 * 60_000;
 export const FIRMWARE_MIN_BATTERY_PCT = 30;
 export const FORMAT_CONFIRMATION = 'FORMAT';
+/** The result of a job whose device has not reported back in time. */
+export const DEVICE_LOST_MESSAGE = 'Device did not come back.';
+
+export const JOB_KINDS = ['firmware', 'format', 'reboot'] as const;
+export type JobKind = (typeof JOB_KINDS)[number];
 
 export const firmwareJobSchema = z.object({
   deviceId: idSchema,
@@ -34,6 +39,13 @@ export const deviceJobsSchema = z.object({
   reboot: simpleJobSchema.nullable(),
 });
 export type DeviceJobs = z.infer<typeof deviceJobsSchema>;
+
+const RUNNING_STATES = ['running', 'checking', 'downloading', 'installing'];
+
+/** A device runs one job at a time. */
+export function findRunningJob(jobs: DeviceJobs): JobKind | null {
+  return JOB_KINDS.find((kind) => RUNNING_STATES.includes(jobs[kind]?.state ?? 'idle')) ?? null;
+}
 
 export const firmwareInfoSchema = z.object({
   supported: z.boolean().describe("Whether the device's driver can update firmware."),
