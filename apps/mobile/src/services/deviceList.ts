@@ -7,6 +7,9 @@ import { saveOfflineCache } from './offlineCache';
 import { getQueryOptions, queryClient, updateQueryData } from './queryCache';
 import type { Session } from './session';
 
+// Removing many devices sends one event for each, and a purge refetches every open list.
+const PURGE_DELAY_MS = 100;
+
 // The feed keeps the list current, so a screen that mounts need not ask again.
 export const deviceListOptions = {
   ...getQueryOptions(endpoints.listDevices, {}),
@@ -42,7 +45,8 @@ export function removeDevice(deviceId: string): void {
 }
 
 /** Drops every reply and picture that may hold something of a device that has left the account. */
-function purgeRemovedDevices(session: Session, remainingIds: Set<string>): void {
+function purgeRemovedDevices(session: Session): void {
+  const remainingIds = new Set(getCachedDevices().map(({ id }) => id));
   const isSafeToKeep = (query: Query) => {
     const [path, input] = query.queryKey as [string, RequestOptions | undefined];
     return path === endpoints.listDevices.path || remainingIds.has(input?.params?.deviceId ?? '');
@@ -55,6 +59,12 @@ function purgeRemovedDevices(session: Session, remainingIds: Set<string>): void 
 /** Fetches the device list, and keeps it current from the feed. */
 export function startDeviceSync(session: Session): () => void {
   let previousDevices = getCachedDevices();
+  let purgeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function schedulePurge(): void {
+    clearTimeout(purgeTimer);
+    purgeTimer = setTimeout(() => purgeRemovedDevices(session), PURGE_DELAY_MS);
+  }
 
   const unsubscribers = [
     subscribeToFeed('device.added', ({ device }) => storeDevice(device)),
@@ -67,9 +77,12 @@ export function startDeviceSync(session: Session): () => void {
         const remainingIds = new Set(data.items.map(({ id }) => id));
         const hasLostDevice = previousDevices.some(({ id }) => !remainingIds.has(id));
         previousDevices = data.items;
-        if (hasLostDevice) purgeRemovedDevices(session, remainingIds);
+        if (hasLostDevice) schedulePurge();
       },
     ),
   ];
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  return () => {
+    clearTimeout(purgeTimer);
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+  };
 }

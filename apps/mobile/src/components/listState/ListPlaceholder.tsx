@@ -6,6 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard, type ButtonProps } from '../ui';
+import { FirstDeviceGuide } from './FirstDeviceGuide';
 import type { ListName } from './listName';
 import { NoDevicesCard } from './NoDevicesCard';
 import type { ListState } from './useListState';
@@ -43,7 +44,7 @@ export function ListPlaceholder({
     case 'loading':
       return skeleton;
     case 'noDevices':
-      return <NoDevicesCard list={list} />;
+      return list === 'devices' ? <FirstDeviceGuide /> : <NoDevicesCard list={list} />;
     case 'noItems':
       return noItems && <EmptyCard {...noItems} />;
     case 'noMatches':

@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { getPlatform } from '../../platform';
 
 /** The functions keep their identity between renders, so memoised rows can take them as props. */
@@ -37,16 +36,7 @@ export function useSelection(items: readonly { id: string }[]): Selection {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        exitSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive, exitSelection]),
-  );
+  useHardwareBack(isActive, exitSelection);
 
   return { isActive, selectedIds, toggleItem, selectItems, exitSelection };
 }

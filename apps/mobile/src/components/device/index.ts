@@ -1,0 +1,3 @@
+export { BatteryIndicator } from './BatteryIndicator';
+export { ConnectionStatus } from './ConnectionStatus';
+export { SignalIndicator } from './SignalIndicator';

@@ -1,0 +1,2 @@
+export { PanelIllustration } from './PanelIllustration';
+export { SiteIllustration } from './SiteIllustration';

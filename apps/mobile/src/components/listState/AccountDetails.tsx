@@ -1,0 +1,56 @@
+import { colors, radius, spacing } from '@tiltwatch/design-tokens';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSession } from '../../hooks/useSession';
+import { AppText } from '../ui';
+
+/** What an operator's administrator needs in order to assign a device. */
+export function AccountDetails() {
+  const { t } = useTranslation('listStates');
+  const { username, serverUrl } = useSession();
+  const entries = [
+    { label: t('request.username'), value: username },
+    { label: t('request.server'), value: serverUrl },
+  ];
+
+  return (
+    <View style={styles.details}>
+      <AppText role="heading" aria-level={3} variant="label">
+        {t('request.title')}
+      </AppText>
+      <View style={styles.entries}>
+        {entries.map(({ label, value }) => (
+          <View key={label} accessible style={styles.entry}>
+            <AppText variant="caption" tone="secondary">
+              {label}
+            </AppText>
+            <AppText variant="mono" selectable style={styles.value}>
+              {value}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <AppText variant="caption" tone="secondary">
+        {t('request.permission')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.sm },
+  entries: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.primaryTint,
+  },
+  entry: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  value: { maxWidth: '100%' },
+});

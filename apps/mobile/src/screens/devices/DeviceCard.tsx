@@ -1,0 +1,87 @@
+import { isBatteryLow, type Device } from '@tiltwatch/contracts';
+import { colors, spacing } from '@tiltwatch/design-tokens';
+import Route from 'lucide-react-native/icons/route';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BatteryIndicator, ConnectionStatus, SignalIndicator } from '../../components/device';
+import { AppText, Card, Pill, SelectionMark, Touchable } from '../../components/ui';
+import { DeviceThumbnail } from './DeviceThumbnail';
+
+interface DeviceCardProps {
+  device: Device;
+  width: number;
+  /** Undefined outside multi-select. */
+  selected?: boolean;
+  onPress: (deviceId: string) => void;
+  onLongPress?: (deviceId: string) => void;
+}
+
+export const DeviceCard = memo(function DeviceCard({
+  device,
+  width,
+  selected,
+  onPress,
+  onLongPress,
+}: DeviceCardProps) {
+  const { t } = useTranslation('devices');
+  const isSelectable = selected !== undefined;
+
+  return (
+    <Touchable
+      role={isSelectable ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      onPress={() => onPress(device.id)}
+      onLongPress={onLongPress && (() => onLongPress(device.id))}
+      style={{ width }}
+    >
+      <Card padded={false} style={[styles.card, selected && styles.selected]}>
+        <View style={styles.details}>
+          <View style={styles.titleRow}>
+            <AppText variant="heading" style={styles.name}>
+              {device.name}
+            </AppText>
+            <View style={styles.indicators}>
+              <BatteryIndicator device={device} />
+              <SignalIndicator device={device} />
+            </View>
+          </View>
+          <View style={styles.statuses}>
+            <ConnectionStatus device={device} />
+            {device.touring && <Pill icon={Route} tone="primary" label={t('touring')} />}
+            {isBatteryLow(device) && <Pill tone="warning" label={t('battery.low')} />}
+          </View>
+        </View>
+        <DeviceThumbnail device={device} />
+        {isSelectable && (
+          <View style={styles.mark}>
+            <SelectionMark selected={selected} />
+          </View>
+        )}
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Reversed, so that a screen reader reads the name before the thumbnail's text.
+  card: { flexGrow: 1, flexDirection: 'column-reverse' },
+  selected: { outlineWidth: 3, outlineStyle: 'solid', outlineColor: colors.primary },
+  details: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  name: { maxWidth: '100%' },
+  indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  statuses: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  mark: { position: 'absolute', top: spacing.md, right: spacing.md },
+});
