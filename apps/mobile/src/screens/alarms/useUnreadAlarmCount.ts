@@ -1,3 +1,6 @@
+import { useQuery } from '@tanstack/react-query';
+import { unreadCountOptions } from '../../services/alarms/alarmCache';
+
 export function useUnreadAlarmCount(): number {
-  return 0;
+  return useQuery(unreadCountOptions).data?.unreadCount ?? 0;
 }

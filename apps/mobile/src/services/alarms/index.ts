@@ -1,5 +1,22 @@
+import { getPlatform } from '../../platform';
 import type { Session } from '../session';
+import { startAlarmSync } from './alarmCache';
+import { startAlarmNotifications } from './alarmNotifications';
+import { startBackgroundMonitoring } from './backgroundMonitoring';
+import { startInterruptionWarnings } from './interruptionWarnings';
+import { startPermissionMonitor } from './notificationPermission';
+import { startPushRegistration } from './notificationPreferences';
 
-export function startAlarmServices(_session: Session): () => void {
-  return () => undefined;
+export function startAlarmServices(session: Session): () => void {
+  const { backgroundService } = getPlatform();
+  const stopFunctions = [
+    startPushRegistration(session),
+    startAlarmSync(),
+    startAlarmNotifications(session),
+    startPermissionMonitor(session),
+    ...(backgroundService ? [startBackgroundMonitoring(backgroundService)] : []),
+    startInterruptionWarnings(),
+  ];
+  // In reverse, so that the sign-out warning is posted while the preferences and service remain.
+  return () => stopFunctions.reverse().forEach((stopService) => stopService());
 }
