@@ -1,0 +1,1 @@
+export { DeviceControls } from './DeviceControls';

@@ -1,0 +1,60 @@
+import { colors, radius, spacing } from '@tiltwatch/design-tokens';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../../theme/useLayout';
+import { LivePicture } from '../picture';
+import { PinchArea } from '../steering/PinchArea';
+import type { LiveView } from '../useLiveView';
+import { OVERLAY_HEADER_HEIGHT } from './OverlayHeader';
+import { PictureButtons } from './PictureButtons';
+
+const ASPECT_RATIO = 16 / 9;
+const OVERLAY_CHIP_INSET = { top: OVERLAY_HEADER_HEIGHT, left: 0 };
+
+export function Stage({ view }: { view: LiveView }) {
+  const { mode } = view;
+  const { width, gutter } = useLayout();
+  const sizeStyles = {
+    phone: [styles.shrinkable, { height: width / ASPECT_RATIO }],
+    overlay: StyleSheet.absoluteFill,
+    tabletLandscape: [styles.rounded, styles.fill],
+    tabletPortrait: [
+      styles.rounded,
+      styles.shrinkable,
+      { height: (width - 2 * gutter) / ASPECT_RATIO },
+    ],
+  };
+
+  return (
+    <View style={[styles.stage, sizeStyles[mode]]}>
+      <PinchArea steering={view.steering} hasZoom={view.visible.zoom}>
+        <LivePicture
+          device={view.device}
+          picture={view.picture}
+          muted={view.isMuted}
+          isTalking={view.isTalking}
+          chipInset={mode === 'overlay' ? OVERLAY_CHIP_INSET : undefined}
+        />
+      </PinchArea>
+      {mode !== 'overlay' && (
+        <View style={styles.buttons}>
+          <PictureButtons view={view} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { overflow: 'hidden', backgroundColor: colors.stage },
+  // A banner takes its height from the picture, so that the pad stays where it is.
+  shrinkable: { flexShrink: 1 },
+  fill: { flex: 1 },
+  rounded: { borderRadius: radius.card },
+  buttons: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
+});

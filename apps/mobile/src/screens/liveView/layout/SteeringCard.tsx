@@ -1,0 +1,50 @@
+import { spacing } from '@tiltwatch/design-tokens';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/ui';
+import { LockNotice } from '../steering/LockNotice';
+import { SpeedSlider } from '../steering/SpeedSlider';
+import type { LiveView } from '../useLiveView';
+import { PadAndZoom } from './PadAndZoom';
+import { ShortcutButton } from './ShortcutButton';
+
+export function SteeringCard({ view }: { view: LiveView }) {
+  const { t } = useTranslation('presets');
+  const { steering, presets, visible, mode } = view;
+
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.row, mode !== 'phone' && styles.wideRow]}>
+        {mode === 'phone' && visible.panTilt && (
+          <View style={styles.shortcuts}>
+            <ShortcutButton
+              icon={MapPinned}
+              label={t('title')}
+              onPress={() => view.setIsDrawerOpen(true)}
+            />
+            <ShortcutButton
+              icon={MapPinPlus}
+              label={t('points.add')}
+              onPress={presets.startAddingPoint}
+            />
+          </View>
+        )}
+        <PadAndZoom view={view} surface="light" />
+      </View>
+      <View style={styles.speed}>
+        <SpeedSlider steering={steering} surface="light" />
+      </View>
+      {steering.lock && <LockNotice lock={steering.lock} surface="light" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: spacing.sm, paddingTop: spacing.md, paddingBottom: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
+  wideRow: { justifyContent: 'center', gap: spacing.xl, paddingHorizontal: spacing.xl },
+  shortcuts: { alignSelf: 'stretch', justifyContent: 'space-around' },
+  speed: { paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,36 @@
+import type { Layout } from '../../../theme/useLayout';
+
+/** `overlay` floats the controls over a picture that fills the window. */
+export type LayoutMode = 'phone' | 'overlay' | 'tabletLandscape' | 'tabletPortrait';
+
+const MIN_PAD_SIZE = 152;
+const MAX_PAD_SIZE = 216;
+/** The gutters and the two columns of buttons beside the pad. */
+const RESERVED_WIDTH = 176;
+const PAD_HEIGHT_RATIO = 0.255;
+const OVERLAY_PAD_SIZE_RATIO = 0.43;
+
+export function getLayoutMode(
+  { isTablet, isLandscape }: Pick<Layout, 'isTablet' | 'isLandscape'>,
+  isFullScreen: boolean,
+): LayoutMode {
+  if (isFullScreen) return 'overlay';
+  if (isTablet) return isLandscape ? 'tabletLandscape' : 'tabletPortrait';
+  return isLandscape ? 'overlay' : 'phone';
+}
+
+/** Depends only on the window, so that no notice can resize the pad under a finger. */
+export function getPadSize(
+  mode: LayoutMode,
+  { width, height }: Pick<Layout, 'width' | 'height'>,
+): number {
+  const availableSize =
+    mode === 'overlay'
+      ? Math.min(width, height) * OVERLAY_PAD_SIZE_RATIO
+      : Math.min(getColumnWidth(mode, width) - RESERVED_WIDTH, height * PAD_HEIGHT_RATIO);
+  return Math.round(Math.min(Math.max(availableSize, MIN_PAD_SIZE), MAX_PAD_SIZE));
+}
+
+function getColumnWidth(mode: LayoutMode, windowWidth: number): number {
+  return mode === 'phone' ? windowWidth : windowWidth / 2;
+}

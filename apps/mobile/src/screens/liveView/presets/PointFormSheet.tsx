@@ -1,0 +1,94 @@
+import { LIMITS, nameSchema, PATROL, type Preset } from '@tiltwatch/contracts';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ConfirmSheet,
+  Field,
+  InlineError,
+  LabeledSlider,
+  Sheet,
+} from '../../../components/ui';
+import { describeError } from '../../../services/requestError';
+
+const DWELL_STEP_SEC = 5;
+
+export type PointValues = Pick<Preset, 'name' | 'dwellSec'>;
+
+interface PointFormSheetProps {
+  title: string;
+  /** Shown for each field that the user has not changed. */
+  defaultValues: PointValues;
+  isSaving: boolean;
+  saveError: Error | null;
+  onSave: (values: PointValues) => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+function getNameErrorKey(issueCode: string | undefined) {
+  if (issueCode === 'too_small') return 'form.nameMissing';
+  return issueCode === 'too_big' ? 'form.nameTooLong' : 'form.nameInvalid';
+}
+
+export function PointFormSheet(props: PointFormSheetProps) {
+  const { title, defaultValues, isSaving, saveError, onSave, onClose, children } = props;
+  const { t } = useTranslation('presets');
+  const [changes, setChanges] = useState<Partial<PointValues>>({});
+  const [nameError, setNameError] = useState<string | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { name, dwellSec } = { ...defaultValues, ...changes };
+
+  function changeName(text: string): void {
+    setChanges({ ...changes, name: text });
+    setNameError(null);
+  }
+
+  function submitForm(): void {
+    if (isSaving) return;
+    const result = nameSchema.safeParse(name);
+    if (result.success) return onSave({ name: result.data, dwellSec });
+    const errorKey = getNameErrorKey(result.error.issues[0]?.code);
+    setNameError(t(errorKey, { maxLength: LIMITS.maxNameLength }));
+  }
+
+  function requestClose(): void {
+    if (isSaving) return;
+    if (name === defaultValues.name && dwellSec === defaultValues.dwellSec) onClose();
+    else setIsConfirmingDiscard(true);
+  }
+
+  return (
+    <Sheet visible title={title} onClose={requestClose}>
+      <Field
+        label={t('form.name')}
+        value={name}
+        error={nameError}
+        onChangeText={changeName}
+        onSubmitEditing={submitForm}
+        enterKeyHint="done"
+        selectTextOnFocus
+      />
+      <LabeledSlider
+        label={t('form.dwell')}
+        value={dwellSec}
+        min={PATROL.minDwellSec}
+        max={PATROL.maxDwellSec}
+        step={DWELL_STEP_SEC}
+        formatValue={(seconds) => t('form.seconds', { seconds })}
+        onChange={(seconds) => setChanges({ ...changes, dwellSec: seconds })}
+      />
+      <InlineError message={saveError && describeError(saveError)} />
+      <Button label={t('form.save')} onPress={submitForm} loading={isSaving} />
+      {children}
+      <ConfirmSheet
+        visible={isConfirmingDiscard}
+        title={t('form.discardTitle')}
+        message={t('form.discardMessage')}
+        confirmLabel={t('form.discard')}
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </Sheet>
+  );
+}

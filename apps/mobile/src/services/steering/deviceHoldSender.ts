@@ -1,0 +1,40 @@
+import { endpoints } from '@tiltwatch/contracts';
+import { randomUUID } from 'expo-crypto';
+import { callApi } from '../api';
+import type { HoldDependencies } from './hold';
+import { HoldSender } from './holdSender';
+
+/** Short, so that the network stack cannot deliver a command long after it was sent. */
+const MOVE_TIMEOUT_MS = 2000;
+const STOP_TIMEOUT_MS = 3000;
+
+// React Native provides this global, but its type declarations omit it.
+declare const performance: { now(): number };
+
+const monotonicClock: HoldDependencies['clock'] = {
+  now: () => performance.now(),
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return { cancel: () => clearTimeout(timer) };
+  },
+};
+
+export function createDeviceHoldSender(
+  deviceId: string,
+  getSpeed: () => number,
+  onError: (error: unknown) => void,
+): HoldSender {
+  const params = { deviceId };
+  return new HoldSender(
+    {
+      clock: monotonicClock,
+      createHoldId: randomUUID,
+      getSpeed,
+      sendMove: (body, signal) =>
+        callApi(endpoints.moveCamera, { params, body, signal, timeoutMs: MOVE_TIMEOUT_MS }),
+      sendStop: (holdId) =>
+        callApi(endpoints.stopCamera, { params, body: { holdId }, timeoutMs: STOP_TIMEOUT_MS }),
+    },
+    onError,
+  );
+}
