@@ -103,6 +103,8 @@ export class Hold {
     const hasEnded = hasErrorCode(error, 'hold_ended');
     // The hold's own stop overtook this move.
     if (hasEnded && this.isStopped) return;
+    // Only the first failure of a hold is reported.
+    this.abortUnansweredMoves();
     // Replacing a hold whose first move is refused would loop.
     if (hasEnded && seq > 0) this.listeners.onExpired();
     else this.listeners.onMoveFailed(error);

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { STEERING, type SteeringState } from '@tiltwatch/contracts';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
@@ -41,17 +42,28 @@ export function useSteering({ deviceId, isSteerable, isPictureLive }: SteeringOp
   );
   useEffect(() => void speedStore.getState().restoreSpeed(), [speedStore]);
 
-  const { data: otherUsername = null } = useQuery({
-    ...getSteeringOptions(deviceId),
-    enabled: isSteerable,
-    // The user's own holds do not change this value, so they re-render nothing.
-    select: ({ steeredBy }) =>
-      steeredBy && steeredBy.userId !== session.userId ? steeredBy.username : null,
-  });
+  const otherUsername = useOtherUsername(deviceId, isSteerable);
   const lock = getSteeringLock({ isOffline, isPictureLive, otherUsername });
   useStopOnInterruption(sender, isSteerable && lock === null);
 
   return { sender, speedStore, lock, zoomAxis };
+}
+
+/** Returns another user who holds the camera. The user's own holds cause no re-render. */
+function useOtherUsername(deviceId: string, enabled: boolean): string | null {
+  const { userId } = useSession();
+  const selectOtherUsername = ({ steeredBy }: SteeringState) =>
+    steeredBy && steeredBy.userId !== userId ? steeredBy.username : null;
+
+  const { data = null } = useQuery({
+    ...getSteeringOptions(deviceId),
+    enabled,
+    select: selectOtherUsername,
+    // The pad must unlock even while the event feed is down.
+    refetchInterval: ({ state }) =>
+      state.data && selectOtherUsername(state.data) ? STEERING.takeoverDelayMs : false,
+  });
+  return data;
 }
 
 function useStopOnInterruption(sender: HoldSender, canSteer: boolean): void {
