@@ -69,6 +69,12 @@ export async function restoreOfflineCache(session: Session): Promise<void> {
   );
 }
 
+/** Alarms and photos must be there offline even if their tabs were never opened. */
+export function prefetchOfflineLists(): void {
+  void queryClient.prefetchInfiniteQuery(getPagedQueryOptions(listAlarms, {}));
+  void queryClient.prefetchInfiniteQuery(getPagedQueryOptions(listPhotos, {}));
+}
+
 export function startOfflineCache(session: Session): () => void {
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
   const listsByHash = new Map(CACHED_LISTS.map((list) => [hashKey(list.queryKey), list]));
@@ -84,11 +90,7 @@ export function startOfflineCache(session: Session): () => void {
     }, EVENT_SAVE_DELAY_MS);
   });
 
-  // Alarms and photos must be there offline even if their tabs were never opened.
-  const unsubscribeFromFeed = subscribeToFeed('feed.ready', () => {
-    void queryClient.prefetchInfiniteQuery(getPagedQueryOptions(listAlarms, {}));
-    void queryClient.prefetchInfiniteQuery(getPagedQueryOptions(listPhotos, {}));
-  });
+  const unsubscribeFromFeed = subscribeToFeed('feed.ready', prefetchOfflineLists);
 
   return () => {
     unsubscribe();

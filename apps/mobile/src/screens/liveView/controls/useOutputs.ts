@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { endpoints, type OutputState } from '@tiltwatch/contracts';
+import { useFeedEvent } from '../../../hooks/useFeedEvent';
+import { useIsForeground } from '../../../hooks/useIsForeground';
+import { callApi } from '../../../services/api';
+import { getQueryOptions, queryClient } from '../../../services/queryCache';
+
+// Some cameras send no event when their siren or light turns itself off.
+const POLL_INTERVAL_MS = 3000;
+
+const getOutputQueryOptions = (deviceId: string) =>
+  getQueryOptions(endpoints.getOutputs, { params: { deviceId } });
+
+async function storeOutputs(outputs: OutputState): Promise<void> {
+  const { queryKey } = getOutputQueryOptions(outputs.deviceId);
+  // A poll that is on its way may be older.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, outputs);
+}
+
+function useOutputSwitch(
+  deviceId: string,
+  endpoint: typeof endpoints.setSiren | typeof endpoints.setLight,
+) {
+  return useMutation({
+    mutationFn: (on: boolean) => callApi(endpoint, { params: { deviceId }, body: { on } }),
+    onSuccess: storeOutputs,
+  });
+}
+
+export function useOutputs(deviceId: string) {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  // Polling keeps a battery camera awake, so it stops when nobody is looking.
+  const { data } = useQuery({
+    ...getOutputQueryOptions(deviceId),
+    enabled: isFocused && isForeground,
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+  useFeedEvent('outputs.changed', ({ outputs }) => void storeOutputs(outputs));
+
+  return {
+    isSirenOn: data?.siren === true,
+    isLightOn: data?.light === true,
+    sirenSwitch: useOutputSwitch(deviceId, endpoints.setSiren),
+    lightSwitch: useOutputSwitch(deviceId, endpoints.setLight),
+  };
+}
