@@ -51,6 +51,7 @@ export const firmwareInfoSchema = z.object({
   supported: z.boolean().describe("Whether the device's driver can update firmware."),
   currentVersion: z.string(),
   availableVersion: z.string().nullable(),
+  checked: z.boolean().describe('False until the device has said whether an update exists.'),
 });
 export type FirmwareInfo = z.infer<typeof firmwareInfoSchema>;
 

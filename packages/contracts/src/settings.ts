@@ -26,6 +26,9 @@ export const deviceSettingsSchema = settingsChangeSchema.extend({
   deviceId: idSchema,
   workingHours: workingHoursSchema,
   resolutionOptions: z.array(z.string()).optional(),
+  cameraValuesKnown: z
+    .boolean()
+    .describe('False until the image and motion settings have been read from the camera.'),
   timeZone: z.string().describe('The IANA zone of workingHours.'),
 });
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;

@@ -1,3 +1,29 @@
 import type { ServerContext } from '../serverContext';
+import { createFirmwareCheck } from './firmwareCheck';
+import { addJobRoutes } from './jobRoutes';
+import { listLatestJobs } from './jobs/jobQueries';
+import { JobWorker } from './jobs/jobWorker';
+import { getLastKnownValues } from './lastKnownValueQueries';
+import { addSettingsRoutes } from './settingsRoutes';
+import { createSettingsWorker } from './settingsWorker';
 
-export function startMaintenance(_context: ServerContext): void {}
+export async function startMaintenance(context: ServerContext): Promise<void> {
+  const { database, cameras } = context;
+  const cameraSettings = await getLastKnownValues(database, 'settings');
+  const firmwareVersions = await getLastKnownValues(database, 'firmware');
+  const latestJobs = await listLatestJobs(database);
+
+  const getSettingsWorker = cameras.startWorkers((camera) =>
+    createSettingsWorker(context, camera, cameraSettings.get(camera.id)),
+  );
+  const getFirmwareCheck = cameras.startWorkers((camera) =>
+    createFirmwareCheck(context, camera, firmwareVersions.get(camera.id)),
+  );
+  const getJobWorker = cameras.startWorkers((camera) => {
+    const storedJobs = latestJobs.filter(({ deviceId }) => deviceId === camera.id);
+    return new JobWorker(context, camera, storedJobs);
+  });
+
+  addSettingsRoutes(context, getSettingsWorker);
+  addJobRoutes(context, getJobWorker, getFirmwareCheck);
+}
