@@ -45,8 +45,7 @@ metrics: false
 pprof: false
 
 pathDefaults:
-  # Relative to the working directory. Unix time stays unambiguous when the clocks go back.
-  recordPath: ./recordings/%path/%s-%f
+  # The server sets where recordings go, and deletes the old ones.
   recordDeleteAfter: 0s
 
 paths:

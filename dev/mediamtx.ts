@@ -2,10 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { createHash, randomBytes } from 'node:crypto';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
@@ -16,8 +13,6 @@ const READY_MESSAGE = '[API] listener opened';
 const MAX_LOG_LINE_COUNT = 500;
 
 interface MediaMtxOptions {
-  /** Where recordings are kept. The default is a temporary directory, which `close` removes. */
-  dataDirectory?: string;
   /** Further MTX_ variables. `undefined` removes one. */
   overrides?: NodeJS.ProcessEnv;
 }
@@ -46,10 +41,8 @@ async function findFreeAddresses() {
   return addresses;
 }
 
-function spawnMediaMtx(cwd: string, env: NodeJS.ProcessEnv, logLines: string[]) {
-  const child = spawn('mediamtx', [CONFIG_PATH], {
-    cwd,
-    env,
+function spawnMediaMtx(env: NodeJS.ProcessEnv, logLines: string[]) {
+  const child = spawn('mediamtx', [CONFIG_PATH], { env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const killChild = () => child.kill();
@@ -69,10 +62,7 @@ function spawnMediaMtx(cwd: string, env: NodeJS.ProcessEnv, logLines: string[]) 
 }
 
 /** Runs MediaMTX from the shipped configuration, on free loopback ports and with a random password. */
-export async function startMediaMtx({ dataDirectory, overrides }: MediaMtxOptions = {}) {
-  const workingDirectory =
-    dataDirectory ?? (await mkdtemp(path.join(tmpdir(), 'tiltwatch-mediamtx-')));
-  await mkdir(workingDirectory, { recursive: true });
+export async function startMediaMtx({ overrides }: MediaMtxOptions = {}) {
   const addresses = await findFreeAddresses();
   const password = randomBytes(24).toString('hex');
   const childEnvironment = {
@@ -92,7 +82,7 @@ export async function startMediaMtx({ dataDirectory, overrides }: MediaMtxOption
   let child: ChildProcess | null = null;
 
   async function start(): Promise<void> {
-    child ??= await spawnMediaMtx(workingDirectory, childEnvironment, logLines);
+    child ??= await spawnMediaMtx(childEnvironment, logLines);
   }
 
   async function stop(): Promise<void> {
@@ -111,16 +101,12 @@ export async function startMediaMtx({ dataDirectory, overrides }: MediaMtxOption
       MEDIAMTX_WEBRTC_URL: `http://${addresses.webRtc}`,
       MEDIAMTX_PLAYBACK_URL: `http://${addresses.playback}`,
     },
-    recordingsDirectory: path.join(workingDirectory, 'recordings'),
     logLines,
     /** After `stop`, runs it again on the same ports. */
     start,
     stop,
     restart: () => stop().then(start),
-    async close(): Promise<void> {
-      await stop();
-      if (!dataDirectory) await rm(workingDirectory, { recursive: true });
-    },
+    close: stop,
   };
 }
 

@@ -4,16 +4,9 @@ import type { Camera } from '../devices/camera';
 import type { Clock } from '../runtime/clock';
 import { coalesceCalls } from '../runtime/coalesceCalls';
 import { getPathName, type MediaMtxClient } from './mediaMtxClient';
+import type { PathDefaults } from './pathDefaults';
 
 const SOURCE_RETRY_INTERVAL_MS = 30_000;
-
-const FIXED_SETTINGS = {
-  rtspTransport: 'tcp',
-  sourceOnDemandCloseAfter: '1s',
-  // A segment runs on to the next keyframe, and must stay within five minutes.
-  recordSegmentDuration: '4m45s',
-  recordDeleteAfter: '0s',
-};
 
 interface PathSettings {
   /** The RTSP URL, with the camera's login in it. */
@@ -22,16 +15,17 @@ interface PathSettings {
   record: boolean;
 }
 
-export interface CameraPathOptions {
+interface CameraPathOptions {
   client: MediaMtxClient;
   clock: Clock;
+  defaults: PathDefaults;
   hasViewers(camera: Camera): boolean;
   isRecordingPaused(): boolean;
 }
 
 /** One camera's path in MediaMTX. */
 export function createCameraPath(camera: Camera, options: CameraPathOptions) {
-  const { client, clock, hasViewers, isRecordingPaused } = options;
+  const { client, clock, defaults, hasViewers, isRecordingPaused } = options;
   let appliedSettings: PathSettings | null = null;
   let source: string | null = null;
   let sourceLookupAtMs = 0;
@@ -68,7 +62,7 @@ export function createCameraPath(camera: Camera, options: CameraPathOptions) {
     const settings = { source, sourceOnDemand, record };
     if (isDeepStrictEqual(settings, appliedSettings)) return;
     await client.callApi('POST', `/v3/config/paths/replace/${getPathName(camera.id)}`, {
-      ...FIXED_SETTINGS,
+      ...defaults,
       ...settings,
     });
     appliedSettings = settings;

@@ -4,6 +4,7 @@ import type { Camera } from '../devices/camera';
 import type { ServerContext } from '../serverContext';
 import { createCameraPath, type CameraPath } from './cameraPath';
 import { getPathDeviceId, getPathName, type MediaMtxClient } from './mediaMtxClient';
+import { applyPathDefaults, getPathDefaults } from './pathDefaults';
 import type { StreamRegistry } from './streamRegistry';
 import { startSyncLoop } from './syncLoop';
 
@@ -11,6 +12,11 @@ import { startSyncLoop } from './syncLoop';
 const MAX_CONCURRENT_UPDATES = 8;
 
 const pathSchema = z.object({ confName: z.string() });
+
+async function listConfiguredNames(client: MediaMtxClient): Promise<Set<string>> {
+  const paths = await client.listItems('/v3/paths/list', pathSchema);
+  return new Set(paths.map((path) => path.confName).filter(getPathDeviceId));
+}
 
 /** The values whose change should reach MediaMTX at once. */
 function listPathInputs(camera: Camera): unknown[] {
@@ -26,18 +32,15 @@ export function startPathSync(
   client: MediaMtxClient,
   { hasViewers }: StreamRegistry,
 ) {
-  const { cameras, clock, events } = context;
+  const { cameras, clock, events, settings } = context;
+  const defaults = getPathDefaults(settings.dataDirectory);
   const pathsByName = new Map<string, CameraPath>();
   const limit = pLimit(MAX_CONCURRENT_UPDATES);
   let isSpaceLow = false;
 
-  async function listConfiguredNames(): Promise<Set<string>> {
-    const paths = await client.listItems('/v3/paths/list', pathSchema);
-    return new Set(paths.map((path) => path.confName).filter(getPathDeviceId));
-  }
-
   const syncPaths = startSyncLoop(context, 'sync MediaMTX paths', async () => {
-    const configuredNames = await listConfiguredNames();
+    await applyPathDefaults(client, defaults);
+    const configuredNames = await listConfiguredNames(client);
     for (const name of configuredNames) {
       if (pathsByName.get(name)?.camera.isAssigned) continue;
       await client.callApi('DELETE', `/v3/config/paths/delete/${name}`);
@@ -55,7 +58,7 @@ export function startPathSync(
 
   return cameras.startWorkers((camera) => {
     const isRecordingPaused = () => isSpaceLow;
-    const path = createCameraPath(camera, { client, clock, hasViewers, isRecordingPaused });
+    const path = createCameraPath(camera, { client, clock, defaults, hasViewers, isRecordingPaused });
     pathsByName.set(getPathName(camera.id), path);
     let inputs = listPathInputs(camera);
     void syncPaths();

@@ -88,5 +88,3 @@ export function createSnapshotLoop(camera: Camera, clock: Clock) {
 
   return { start, stop, getStill };
 }
-
-export type SnapshotLoop = ReturnType<typeof createSnapshotLoop>;

@@ -1,6 +1,8 @@
 import { buildPath, endpoints, type StreamSource } from '@tiltwatch/contracts';
 import { isCameraError } from '../cameras/cameraError';
 import type { Camera } from '../devices/camera';
+import type { Clock } from '../runtime/clock';
+import { coalesceCalls } from '../runtime/coalesceCalls';
 import type { ServerContext } from '../serverContext';
 import { serveStream } from './serveStream';
 import { createSnapshotLoop, type Still } from './snapshotLoop';
@@ -18,24 +20,39 @@ async function updateThumbnail(camera: Camera, lastStill: Still | null): Promise
   }
 }
 
-/** Serves snapshots as a live source. Returns the function that prepares it for a new stream. */
-export function startStills({ routes, cameras, clock }: ServerContext, streams: StreamRegistry) {
-  const getSnapshotLoop = cameras.startWorkers((camera) => {
-    const loop = createSnapshotLoop(camera, clock);
-    return { ...loop, close: () => void loop.stop() };
+function createStillsWorker(camera: Camera, clock: Clock) {
+  const loop = createSnapshotLoop(camera, clock);
+  let lastStill: Still | null = null;
+  const saveLastStill = coalesceCalls(() => {
+    const still = lastStill;
+    lastStill = null;
+    return updateThumbnail(camera, still);
   });
 
-  streams.events.on('lastViewerLeft', (camera) =>
-    camera.tasks.runTask('update thumbnail', () =>
-      updateThumbnail(camera, getSnapshotLoop(camera.id).stop()),
-    ),
-  );
+  return {
+    loop,
+    handleLastViewerLeft(): void {
+      lastStill = loop.stop();
+      camera.tasks.runTask('update thumbnail', saveLastStill);
+    },
+    close: () => void loop.stop(),
+  };
+}
+
+/** Serves snapshots as a live source. Returns the function that prepares it for a new stream. */
+export function startStills({ routes, cameras, clock }: ServerContext, streams: StreamRegistry) {
+  const getWorker = cameras.startWorkers((camera) => createStillsWorker(camera, clock));
+
+  streams.events.on('lastViewerLeft', (camera) => {
+    // An erased camera has no worker.
+    if (!camera.tasks.signal.aborted) getWorker(camera.id).handleLastViewerLeft();
+  });
 
   routes.addRoute(endpoints.getStill, ({ params, query, response }) => {
     const stream = streams.requireStream(params.grant);
     return serveStream(stream, response, async (signal) => {
       const afterSequence = query.frame === undefined ? 0 : stream.stillSequence;
-      const still = await getSnapshotLoop(stream.camera.id).getStill(afterSequence, signal);
+      const still = await getWorker(stream.camera.id).loop.getStill(afterSequence, signal);
       stream.stillSequence = still.sequence;
       response.type('jpeg').send(still.jpeg);
     });
@@ -44,7 +61,7 @@ export function startStills({ routes, cameras, clock }: ServerContext, streams: 
   return function prepareStills({ camera, grant }: OpenStream): StreamSource[] {
     if (!camera.hasCapability('timelapse')) return [];
     // The camera works on the first snapshot while the reply travels to the app.
-    getSnapshotLoop(camera.id).start();
+    getWorker(camera.id).loop.start();
     return [{ kind: 'stills', url: buildPath(endpoints.getStill, { grant }) }];
   };
 }
