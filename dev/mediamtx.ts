@@ -42,9 +42,7 @@ async function findFreeAddresses() {
 }
 
 function spawnMediaMtx(env: NodeJS.ProcessEnv, logLines: string[]) {
-  const child = spawn('mediamtx', [CONFIG_PATH], { env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const child = spawn('mediamtx', [CONFIG_PATH], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const killChild = () => child.kill();
   process.once('exit', killChild);
   child.once('close', () => process.off('exit', killChild));

@@ -58,7 +58,13 @@ export function startPathSync(
 
   return cameras.startWorkers((camera) => {
     const isRecordingPaused = () => isSpaceLow;
-    const path = createCameraPath(camera, { client, clock, defaults, hasViewers, isRecordingPaused });
+    const path = createCameraPath(camera, {
+      client,
+      clock,
+      defaults,
+      hasViewers,
+      isRecordingPaused,
+    });
     pathsByName.set(getPathName(camera.id), path);
     let inputs = listPathInputs(camera);
     void syncPaths();

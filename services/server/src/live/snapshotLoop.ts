@@ -1,6 +1,6 @@
 import { EventEmitter, once } from 'node:events';
-import type { Camera } from '../devices/camera';
 import { sleep, type Clock } from '../runtime/clock';
+import type { TaskGroup } from '../runtime/taskGroup';
 
 /** Caps the rate at 15 fps. */
 const MIN_INTERVAL_MS = 66;
@@ -17,7 +17,11 @@ export interface Still {
 }
 
 /** Takes one camera's snapshots, one at a time, for all of its viewers. */
-export function createSnapshotLoop(camera: Camera, clock: Clock) {
+export function createSnapshotLoop(
+  takeSnapshot: (signal: AbortSignal) => Promise<Buffer>,
+  tasks: TaskGroup,
+  clock: Clock,
+) {
   const results = new EventEmitter<{ still: [Still]; error: [unknown] }>().setMaxListeners(0);
   let controller: AbortController | null = null;
   let latestStill: Still | null = null;
@@ -30,12 +34,11 @@ export function createSnapshotLoop(camera: Camera, clock: Clock) {
   /** Returns the least interval from the start of this snapshot to the next. */
   async function captureStill(signal: AbortSignal): Promise<number> {
     try {
-      const jpeg = await camera.driver.takeSnapshot(signal);
+      const jpeg = await takeSnapshot(signal);
       signal.throwIfAborted();
       latestStill = { jpeg, sequence: ++sequence, receivedAtMs: clock.now() };
       if (hasPendingRequests()) requestedAtMs = clock.now();
       results.emit('still', latestStill);
-      if (camera.status.asleep) camera.updateStatus({ asleep: false });
       return MIN_INTERVAL_MS;
     } catch (error) {
       if (signal.aborted) return 0;
@@ -59,7 +62,7 @@ export function createSnapshotLoop(camera: Camera, clock: Clock) {
     if (controller) return;
     controller = new AbortController();
     const { signal } = controller;
-    camera.tasks.runTask('take stills', () => runLoop(signal));
+    tasks.runTask('take stills', () => runLoop(signal));
   }
 
   /** Returns the last still, or null if the loop was not running. */

@@ -21,7 +21,13 @@ async function updateThumbnail(camera: Camera, lastStill: Still | null): Promise
 }
 
 function createStillsWorker(camera: Camera, clock: Clock) {
-  const loop = createSnapshotLoop(camera, clock);
+  async function takeSnapshot(signal: AbortSignal): Promise<Buffer> {
+    const jpeg = await camera.driver.takeSnapshot(signal);
+    if (camera.status.asleep) camera.updateStatus({ asleep: false });
+    return jpeg;
+  }
+
+  const loop = createSnapshotLoop(takeSnapshot, camera.tasks, clock);
   let lastStill: Still | null = null;
   const saveLastStill = coalesceCalls(() => {
     const still = lastStill;

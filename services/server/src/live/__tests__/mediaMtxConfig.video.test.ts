@@ -24,7 +24,8 @@ afterAll(() => Promise.all([configured.close(), unconfigured.close()]));
 function sendRequest({ environment }: RunningMediaMtx, name: RequestName, password?: string) {
   const [method, urlSetting, path] = REQUESTS[name];
   const headers = new Headers();
-  if (password !== undefined) headers.set('authorization', `Basic ${btoa(`tiltwatch:${password}`)}`);
+  if (password !== undefined)
+    headers.set('authorization', `Basic ${btoa(`tiltwatch:${password}`)}`);
   return fetch(environment[urlSetting] + path, { method, headers });
 }
 

@@ -4,7 +4,11 @@ import * as z from 'zod';
 import type { SimulatedCameraOptions } from '../../../../../dev/cameras';
 import { startSimulatedBatteryCamera } from '../../../../../dev/cameras/reolink';
 import { startMediaMtx, type RunningMediaMtx } from '../../../../../dev/mediamtx';
-import { startTestServer, type TestServer, type TestUser } from '../../../../../test/support/testServer';
+import {
+  startTestServer,
+  type TestServer,
+  type TestUser,
+} from '../../../../../test/support/testServer';
 import { createMediaMtxClient, getPathName, type MediaMtxClient } from '../mediaMtxClient';
 import { getRecordingsDirectory } from '../pathDefaults';
 import { openStream } from './support';
@@ -34,7 +38,10 @@ function addCamera(options?: SimulatedCameraOptions) {
 }
 
 async function findPath(deviceId: string) {
-  const paths = await client.listItems('/v3/config/paths/list', z.looseObject({ name: z.string() }));
+  const paths = await client.listItems(
+    '/v3/config/paths/list',
+    z.looseObject({ name: z.string() }),
+  );
   return paths.find(({ name }) => name === getPathName(deviceId));
 }
 
@@ -91,7 +98,9 @@ describe('sources', () => {
 describe("a camera's path", () => {
   test('connects only on demand', async () => {
     const { deviceId, camera } = await addCamera();
-    await expect.poll(() => findPath(deviceId)).toMatchObject({ sourceOnDemand: true, record: false });
+    await expect
+      .poll(() => findPath(deviceId))
+      .toMatchObject({ sourceOnDemand: true, record: false });
     expect(camera.getCounters().totalRtspSessions).toBe(0);
   });
 

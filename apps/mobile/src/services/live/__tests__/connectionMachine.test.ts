@@ -73,7 +73,9 @@ describe('connecting', () => {
   });
 
   test('fails at once when its last source fails', () => {
-    expect(openMachine(['hls']).dispatch({ type: 'videoFailed', kind: 'hls' }).state).toBe('failed');
+    expect(openMachine(['hls']).dispatch({ type: 'videoFailed', kind: 'hls' }).state).toBe(
+      'failed',
+    );
   });
 
   test('requests a fresh stream on Retry', () => {
@@ -112,7 +114,10 @@ describe('source selection', () => {
   });
 
   test('falls back to HLS when WebRTC gives no frame, with stills on screen', () => {
-    expect(openMachine().playStills(8).selection).toMatchObject({ videoKind: 'hls', visibleKind: 'stills' });
+    expect(openMachine().playStills(8).selection).toMatchObject({
+      videoKind: 'hls',
+      visibleKind: 'stills',
+    });
   });
 
   test('leaves HLS half of the first-frame timeout when there are no stills', () => {
@@ -122,7 +127,9 @@ describe('source selection', () => {
   test('reports stills only once all video has failed', () => {
     const machine = openMachine().dispatch({ type: 'videoFailed', kind: 'webrtc' });
     expect(machine.selection?.isStillsOnly).toBe(false);
-    expect(machine.dispatch({ type: 'videoFailed', kind: 'hls' }).selection?.isStillsOnly).toBe(true);
+    expect(machine.dispatch({ type: 'videoFailed', kind: 'hls' }).selection?.isStillsOnly).toBe(
+      true,
+    );
   });
 
   test('tries video again behind the stills', () => {
@@ -164,7 +171,10 @@ describe('after any sequence of events', () => {
     fc.record({ type: fc.constant('frameReceived'), kind: fc.constantFrom(...ALL_KINDS) }),
     fc.record({ type: fc.constant('videoFailed'), kind: fc.constantFrom('webrtc', 'hls') }),
   );
-  const stepsArbitrary = fc.array(fc.tuple(eventArbitrary, fc.nat(3000)), { maxLength: 60, size: 'max' });
+  const stepsArbitrary = fc.array(fc.tuple(eventArbitrary, fc.nat(3000)), {
+    maxLength: 60,
+    size: 'max',
+  });
 
   function checkProperty(check: (machine: Machine, frameTimesMs: Map<unknown, number>) => void) {
     const property = fc.property(stepsArbitrary, (steps) => {
