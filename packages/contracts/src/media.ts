@@ -91,7 +91,19 @@ export const mediaEndpoints = {
     access: 'view',
     summary: "Lists a local day's clips across devices, oldest first.",
     query: pageQuerySchema.extend(localDayShape),
-    response: createPageSchema(recordingSchema),
+    response: createPageSchema(recordingSchema).extend({
+      unavailableDeviceIds: z
+        .array(idSchema)
+        .optional()
+        .describe('Present if clips may be missing, because these devices could not be asked.'),
+    }),
+  }),
+  preparePlayback: defineEndpoint({
+    method: 'POST',
+    path: '/recordings/:recordingKey/playback',
+    access: 'view',
+    summary: "Takes a recording's id. Fetches the clip, and returns it with a fresh playback URL.",
+    response: recordingSchema,
   }),
   getRecordingFile: defineEndpoint({
     method: 'GET',

@@ -1,7 +1,8 @@
 import { idSchema, type Page } from '@tiltwatch/contracts';
+import type * as z from 'zod';
 import { ApiError } from './apiError';
 
-/** The sort key of a row in a list that is ordered by time, then by UUID. */
+/** The sort key of a row in a list that is ordered by time, then by id. */
 export interface PageKey {
   at: Date;
   id: string;
@@ -11,10 +12,13 @@ export interface PageKey {
 const CURSOR_PATTERN = /^(\d{1,14})_(.+)$/;
 
 /** Returns the key of the previous page's last row, or null for the first page. Throws a 400. */
-export function decodeCursor(cursor: string | undefined): PageKey | null {
+export function decodeCursor(
+  cursor: string | undefined,
+  rowIdSchema: z.ZodType<string> = idSchema,
+): PageKey | null {
   if (cursor === undefined) return null;
   const [, timeMs, rawId] = CURSOR_PATTERN.exec(cursor) ?? [];
-  const id = idSchema.safeParse(rawId);
+  const id = rowIdSchema.safeParse(rawId);
   if (!id.success)
     throw new ApiError('invalid_request', 'cursor must be the nextCursor of an earlier page.');
   return { at: new Date(Number(timeMs)), id: id.data };

@@ -33,3 +33,7 @@ export async function dequeueDeletions(database: Queryable, keys: ImageKey[]): P
     [keys.map((key) => key.deviceId), keys.map((key) => key.fileName)],
   );
 }
+
+export async function dequeueDeviceDeletions(database: Queryable, deviceId: string): Promise<void> {
+  await database.queryRows('DELETE FROM image_deletion_queue WHERE device_id = $1', [deviceId]);
+}

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../database/database';
-import { ApiError } from '../http/apiError';
 import type { ImageKey } from '../runtime/imageStore';
 import type { CoreServices } from '../serverContext';
 import { dequeueDeletions, enqueueDeletion, listDueDeletions } from './deletionQueueQueries';
+import { rethrowWriteError } from './fileErrors';
 
-const UNCOMMITTED_FILE_TTL_MS = 3_600_000;
+const UNCOMMITTED_FILE_TTL_MS = 10 * 60_000;
 const DELETION_BATCH_SIZE = 500;
 
 export type ImageServices = Pick<CoreServices, 'clock' | 'database' | 'images'>;
@@ -28,11 +28,6 @@ export function createImageKey(
 
 export function getThumbnailKey({ deviceId, fileName }: ImageKey): ImageKey {
   return { deviceId, fileName: fileName.replace(/\.jpg$/, '.thumbnail.jpg') };
-}
-
-function rethrowWriteError(error: NodeJS.ErrnoException): never {
-  if (error.code !== 'ENOSPC') throw error;
-  throw new ApiError('storage_full', 'The disk of TILTWATCH_DATA_DIR is full.');
 }
 
 /**

@@ -1,3 +1,35 @@
+import { mkdir } from 'node:fs/promises';
+import { endpoints } from '@tiltwatch/contracts';
 import type { ServerContext } from '../serverContext';
+import { deleteQueuedImages } from './imageFiles';
+import { addPhotoRoutes } from './photoRoutes';
+import { openClipCache } from './recordings/clipCache';
+import { addRecordingRoutes } from './recordings/recordingRoutes';
+import { sdCardSource } from './recordings/sdCardSource';
+import { getRecordingsDirectory } from './recordings/segmentFiles';
+import { createServerSource } from './recordings/serverSource';
+import { startRetention } from './retention';
+import { startStorageMonitor } from './storageMonitor';
+import { startTimelapseCapture } from './timelapseCapture';
+import { addTimelapseRoutes } from './timelapseRoutes';
 
-export function startMedia(_context: ServerContext): void {}
+const FILE_CLEANUP_INTERVAL_MS = 60_000;
+
+export async function startMedia(context: ServerContext): Promise<void> {
+  const { cameras, routes, settings, tasks } = context;
+  const recordingsDirectory = getRecordingsDirectory(settings);
+  await mkdir(recordingsDirectory, { recursive: true, mode: 0o700 });
+
+  const storage = await startStorageMonitor(context, [settings.dataDirectory, recordingsDirectory]);
+  routes.addRoute(endpoints.getStorageStatus, storage.getStatus);
+  cameras.startWorkers((camera) => startTimelapseCapture(context, storage, camera));
+  tasks.repeatTask('delete image files', FILE_CLEANUP_INTERVAL_MS, () =>
+    deleteQueuedImages(context, null, tasks.signal),
+  );
+  startRetention(context);
+
+  const sources = { sd: sdCardSource, server: createServerSource(settings) };
+  addRecordingRoutes(context, sources, await openClipCache(context, sources));
+  addPhotoRoutes(context);
+  addTimelapseRoutes(context);
+}

@@ -70,3 +70,11 @@ export function listVisiblePhotos(
 export async function deletePhotoRow(database: Queryable, photoId: string): Promise<void> {
   await database.queryRows('DELETE FROM photos WHERE id = $1', [photoId]);
 }
+
+export async function countPhotos(database: Queryable, deviceId: string): Promise<number> {
+  const row = await database.queryRow<{ count: number }>(
+    'SELECT count(*)::int FROM photos WHERE device_id = $1',
+    [deviceId],
+  );
+  return row?.count ?? 0;
+}

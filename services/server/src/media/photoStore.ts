@@ -33,7 +33,7 @@ export function convertToPhoto({ id, deviceId, alarmId, takenAt }: PhotoRecord):
   };
 }
 
-function publishPhotosChanged({ events }: CoreServices, deviceId: string): void {
+export function publishPhotosChanged({ events }: CoreServices, deviceId: string): void {
   events.emit('feed.publish', { deviceId }, { type: 'photos.changed', deviceId });
 }
 
