@@ -1,0 +1,141 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { endpoints, hasCapability } from '@tiltwatch/contracts';
+import { radius, spacing } from '@tiltwatch/design-tokens';
+import Cctv from 'lucide-react-native/icons/cctv';
+import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ListBanners,
+  ListPlaceholder,
+  useListState,
+  usePullToRefresh,
+} from '../../../components/listState';
+import {
+  Chip,
+  EmptyCard,
+  OptionSheet,
+  Skeleton,
+  SkeletonGroup,
+  useContentStyle,
+  type Option,
+} from '../../../components/ui';
+import { deviceListOptions } from '../../../services/deviceList';
+import { getQueryOptions } from '../../../services/queryCache';
+import { DayPicker } from '../DayPicker';
+import type { DaySelection } from '../useDaySelection';
+import { FRAME_ASPECT_RATIO, TimelapsePlayer } from './TimelapsePlayer';
+
+interface TimelapseSegmentProps {
+  daySelection: DaySelection;
+}
+
+function useDeviceOptions(): Option<string>[] {
+  const { data } = useQuery({
+    ...deviceListOptions,
+    select: (page) =>
+      page.items
+        .filter((device) => hasCapability(device, 'timelapse'))
+        .map(({ id, name }) => ({ value: id, label: name })),
+  });
+  return data ?? [];
+}
+
+export function TimelapseSegment({ daySelection }: TimelapseSegmentProps) {
+  const { t } = useTranslation('media');
+  const deviceOptions = useDeviceOptions();
+  const [selectedId, setSelectedId] = useState<string>();
+  const device = deviceOptions.find(({ value }) => value === selectedId) ?? deviceOptions[0];
+  const isFocused = useIsFocused();
+  const query = useQuery({
+    ...getQueryOptions(endpoints.getTimelapseDay, {
+      query: { deviceId: device?.value ?? '', ...daySelection.dayQuery },
+    }),
+    enabled: isFocused && device !== undefined,
+  });
+  const frames = query.data?.frames ?? [];
+  const state = useListState(device && { query, itemCount: frames.length });
+
+  return (
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={useContentStyle({ hasTabBar: true, fullWidth: true })}
+      refreshControl={usePullToRefresh(state.refetch)}
+    >
+      <ListBanners state={state} />
+      {device && (
+        <View style={styles.pickers}>
+          <DevicePicker options={deviceOptions} selectedOption={device} onSelect={setSelectedId} />
+          <DayPicker selection={daySelection} />
+        </View>
+      )}
+      {state.kind === 'content' && device && (
+        <TimelapsePlayer key={frames[0]?.url} frames={frames} />
+      )}
+      {state.kind === 'content' && !device && (
+        <EmptyCard
+          icon={Timer}
+          title={t('timelapse.unsupportedTitle')}
+          message={t('timelapse.unsupportedMessage')}
+        />
+      )}
+      <ListPlaceholder
+        list="timelapse"
+        state={state}
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton aspectRatio={FRAME_ASPECT_RATIO} borderRadius={radius.card} />
+          </SkeletonGroup>
+        }
+        noItems={{
+          icon: Timer,
+          title: t('timelapse.emptyTitle'),
+          message: t('timelapse.emptyMessage'),
+        }}
+      />
+    </ScrollView>
+  );
+}
+
+interface DevicePickerProps {
+  options: Option<string>[];
+  selectedOption: Option<string>;
+  onSelect: (deviceId: string) => void;
+}
+
+function DevicePicker({ options, selectedOption, onSelect }: DevicePickerProps) {
+  const { t } = useTranslation('media');
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Chip
+        role="button"
+        icon={Cctv}
+        label={selectedOption.label}
+        aria-label={t('timelapse.deviceLabel', { deviceName: selectedOption.label })}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        visible={isOpen}
+        title={t('timelapse.device')}
+        options={options}
+        value={selectedOption.value}
+        onSelect={onSelect}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pickers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useIsForeground } from '../../hooks/useIsForeground';
+
+/** False while another screen covers this one, or the app is in the background. */
+export function useIsScreenVisible(): boolean {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  return isFocused && isForeground;
+}
