@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import express, { type Express } from 'express';
 import { createApiProxy } from './apiProxy';
 
@@ -19,6 +19,12 @@ export async function startPreviewServer(serverUrl: string, port = 0): Promise<P
   const proxy = createApiProxy(serverUrl);
   const app = express().use(proxy.proxyRequest);
   const httpServer = createServer(app).on('upgrade', proxy.proxyUpgrade);
+  // closeAllConnections() skips upgrades, such as the one with which Expo looks for Metro.
+  const sockets = new Set<Socket>();
+  httpServer.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
   await once(httpServer.listen(port, '127.0.0.1'), 'listening');
   // address() returns a string only for a Unix socket.
   const address = httpServer.address() as AddressInfo;
@@ -30,8 +36,8 @@ export async function startPreviewServer(serverUrl: string, port = 0): Promise<P
     setApiReachable: proxy.setReachable,
     async close() {
       proxy.setReachable(false);
-      httpServer.close().closeAllConnections();
-      await once(httpServer, 'close');
+      sockets.forEach((socket) => socket.destroy());
+      await once(httpServer.close(), 'close');
     },
   };
 }
