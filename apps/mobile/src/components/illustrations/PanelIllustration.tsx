@@ -1,5 +1,5 @@
 import { colors } from '@tiltwatch/design-tokens';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
 import { useLayout } from '../../theme/useLayout';
 import { CameraPole } from './CameraPole';
@@ -8,9 +8,9 @@ import { PANEL_CONTENTS } from './panelContents';
 import { Tree } from './siteObjects';
 
 const ASPECT_RATIO = 220 / 190;
-const MAX_HEIGHT = 200;
-// Keeps the action under the illustration in view on a short screen.
-const MAX_WINDOW_FRACTION = 0.22;
+const MAX_HEIGHT = 220;
+// Keeps the action under the illustration in view on a short screen, and with large text.
+const MAX_WINDOW_FRACTION = 0.25;
 const LANDSCAPE_HEIGHT = 150;
 const PANEL_OUTLINE = { width: 96, height: 70, rx: 9 };
 const PANEL_EDGE_OFFSETS = [4, 3, 2, 1];
@@ -22,14 +22,15 @@ interface PanelIllustrationProps {
 /** A camera beside an upright panel that shows `subject`. */
 export function PanelIllustration({ subject }: PanelIllustrationProps) {
   const layout = useLayout();
+  const { fontScale } = useWindowDimensions();
   const height = layout.isCompactHeight
     ? LANDSCAPE_HEIGHT
-    : Math.min(MAX_HEIGHT, layout.height * MAX_WINDOW_FRACTION);
+    : Math.min(MAX_HEIGHT, (layout.height * MAX_WINDOW_FRACTION) / fontScale);
 
   return (
     <View aria-hidden>
       <Svg width={height * ASPECT_RATIO} height={height} viewBox="-110 -118 220 190">
-        <Circle cy={-30} r={86} fill={colors.primaryTint} />
+        <Circle cy={-30} r={86} fill={colors.primaryOnStage} opacity={0.35} />
         <Ground size={124} />
         <Plane facing="top" origin={[-42, -26, 0]}>
           <Rect width={98} height={16} rx={8} fill={colors.primary} opacity={0.12} />

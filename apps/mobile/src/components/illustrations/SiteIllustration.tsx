@@ -4,18 +4,22 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { CameraPole } from './CameraPole';
 import { Ground, Plane } from './isometric';
-import { Barrier, Buildings, Driveway, Tree, Truck } from './siteObjects';
+import { Barrier, Buildings, Driveway, Lawns, Tree, Truck } from './siteObjects';
 
 const CLOUD_PATH = 'M0 0a7 7 0 0 1 2 -13.7a11 11 0 0 1 21 -2a8 8 0 0 1 3 15.7z';
 
-function Sky() {
+type FadeEdge = 'bottom' | 'right';
+
+function Sky({ fadeEdge }: { fadeEdge: FadeEdge }) {
   const gradientId = useId();
+  const gradientEnd = fadeEdge === 'right' ? { x2: 1, y2: 0 } : { x2: 0, y2: 1 };
 
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={colors.primaryOnStage} stopOpacity={0.55} />
+        <LinearGradient id={gradientId} x1={0} y1={0} {...gradientEnd}>
+          <Stop offset={0} stopColor={colors.primaryOnStage} stopOpacity={0.62} />
+          <Stop offset={0.55} stopColor={colors.primaryOnStage} stopOpacity={0.3} />
           <Stop offset={1} stopColor={colors.primaryOnStage} stopOpacity={0} />
         </LinearGradient>
       </Defs>
@@ -35,9 +39,9 @@ function FieldOfView() {
           <Stop offset={1} stopColor={colors.primaryOnStage} stopOpacity={0.12} />
         </LinearGradient>
       </Defs>
-      <Path d="M-70 -64L44 15A48.4 22.6 0 1 1 -45 32z" fill={`url(#${gradientId})`} />
-      <Plane facing="top" origin={[35, 32, 0]}>
-        <Circle r={38} fill={colors.surface} opacity={0.55} />
+      <Path d="M-70 -64L46 13.5A48.4 22.6 0 1 1 -41.5 29.5z" fill={`url(#${gradientId})`} />
+      <Plane facing="top" origin={[35, 28, 0]}>
+        <Circle r={38} fill={colors.primaryOnStage} opacity={0.25} />
         <Circle
           r={38}
           fill="none"
@@ -52,34 +56,37 @@ function FieldOfView() {
 }
 
 interface SiteIllustrationProps {
+  /** The edge at which the sky becomes transparent. */
+  fadeEdge: FadeEdge;
   style: StyleProp<ViewStyle>;
 }
 
 /** A model of a site with one camera. The sky fills the view, and the model is centred in it. */
-export function SiteIllustration({ style }: SiteIllustrationProps) {
+export function SiteIllustration({ fadeEdge, style }: SiteIllustrationProps) {
   return (
     <View aria-hidden style={style}>
-      <Sky />
+      <Sky fadeEdge={fadeEdge} />
       <Svg width="100%" height="100%" viewBox="-180 -140 360 236" style={StyleSheet.absoluteFill}>
-        <Circle cx={122} cy={-92} r={26} fill={colors.warningTint} opacity={0.5} />
+        <Circle cx={122} cy={-92} r={26} fill={colors.surface} opacity={0.45} />
         <Circle cx={122} cy={-92} r={16} fill={colors.warningOnStage} />
         <G fill={colors.surface}>
           <Path d={CLOUD_PATH} transform="translate(124 -72) scale(1.1)" />
           <Path d={CLOUD_PATH} transform="translate(-162 -58) scale(0.8)" opacity={0.85} />
         </G>
         <Ground size={180} />
+        <Lawns />
         <Driveway />
-        <Tree origin={[-74, -18, 0]} scale={0.8} />
         <Buildings />
-        <Tree origin={[77, -66, 0]} scale={1} />
-        <Tree origin={[77, -44, 0]} scale={0.7} />
+        <Tree origin={[75, -60, 0]} scale={1} />
+        <Tree origin={[75, -36, 0]} scale={0.7} />
         <FieldOfView />
         <Truck />
         <Barrier />
         <Plane facing="viewer" origin={[-58, 72, 0]}>
           <CameraPole />
         </Plane>
-        <Tree origin={[-24, 76, 0]} scale={0.66} />
+        <Tree origin={[-38, 52, 0]} scale={0.85} />
+        <Tree origin={[-14, 62, 0]} scale={0.6} />
       </Svg>
     </View>
   );

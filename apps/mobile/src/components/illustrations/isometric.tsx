@@ -33,6 +33,7 @@ interface BoxProps {
   origin: Position;
   size: [width: number, depth: number, height: number];
   color?: string;
+  shadeColor?: string;
   /** Each face's details are drawn from its top left corner. */
   topFace?: ReactNode;
   leftFace?: ReactNode;
@@ -43,6 +44,7 @@ export function Box({
   origin: [x, y, z],
   size: [width, depth, height],
   color = colors.surface,
+  shadeColor = colors.primary,
   topFace,
   leftFace,
   rightFace,
@@ -51,12 +53,12 @@ export function Box({
     <>
       <Plane facing="left" origin={[x, y + depth, z + height]}>
         <Rect width={width} height={height} fill={color} />
-        <Rect width={width} height={height} fill={colors.primary} opacity={0.1} />
+        <Rect width={width} height={height} fill={shadeColor} opacity={0.1} />
         {leftFace}
       </Plane>
       <Plane facing="right" origin={[x + width, y + depth, z + height]}>
         <Rect width={depth} height={height} fill={color} />
-        <Rect width={depth} height={height} fill={colors.primary} opacity={0.28} />
+        <Rect width={depth} height={height} fill={shadeColor} opacity={0.34} />
         {rightFace}
       </Plane>
       <Plane facing="top" origin={[x, y, z + height]}>
@@ -91,7 +93,7 @@ export function Ground({ size }: GroundProps) {
         </Plane>
       ))}
       <Plane facing="top" origin={[0, 0, 0]}>
-        <Rect {...outline} fill={colors.background} stroke={colors.surface} strokeWidth={2} />
+        <Rect {...outline} fill={colors.primaryTint} stroke={colors.surface} strokeWidth={2} />
       </Plane>
     </>
   );

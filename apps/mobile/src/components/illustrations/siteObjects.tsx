@@ -6,7 +6,7 @@ export function Buildings() {
   return (
     <>
       <Plane facing="top" origin={[0, 0, 0]}>
-        <Path d="M-62 -78H58l12 10v40H-14l-6 -6h-36l-6 -6z" fill={colors.primary} opacity={0.09} />
+        <Path d="M-62 -78H58l5 5v45H-14l-6 -6h-36l-6 -6z" fill={colors.primary} opacity={0.09} />
       </Plane>
       <Box
         origin={[-62, -78, 0]}
@@ -58,9 +58,21 @@ export function Buildings() {
 export function Driveway() {
   return (
     <Plane facing="top" origin={[17, -34, 0]}>
-      <Rect width={36} height={123} fill={colors.hairline} />
+      <Rect x={-2} width={40} height={123} fill={colors.surface} />
+      <Rect width={36} height={123} fill={colors.track} />
       <Path d="M3 0h30l3 16H0z" fill={colors.warningTint} opacity={0.8} />
       <Path d="M18 24v96" stroke={colors.surface} strokeWidth={1.8} strokeDasharray="8 7" />
+    </Plane>
+  );
+}
+
+export function Lawns() {
+  return (
+    <Plane facing="top" origin={[0, 0, 0]}>
+      <G fill={colors.goodOnStage} fillOpacity={0.3} stroke={colors.surface} strokeWidth={2}>
+        <Rect x={-80} y={30} width={80} height={52} rx={18} />
+        <Rect x={64} y={-74} width={20} height={62} rx={10} />
+      </G>
     </Plane>
   );
 }
@@ -68,18 +80,19 @@ export function Driveway() {
 export function Truck() {
   return (
     <>
-      <Plane facing="top" origin={[26, 12, 0]}>
+      <Plane facing="top" origin={[26, 8, 0]}>
         <Rect width={23} height={43} rx={4} fill={colors.primary} opacity={0.2} />
       </Plane>
       <Box
-        origin={[26, 12, 4]}
+        origin={[26, 8, 4]}
         size={[17, 28, 19]}
         rightFace={<Rect y={11} width={28} height={2.5} fill={colors.primary} />}
       />
       <Box
-        origin={[26.5, 40, 3]}
+        origin={[26.5, 36, 3]}
         size={[16, 12, 15]}
         color={colors.warningOnStage}
+        shadeColor={colors.danger}
         leftFace={
           <>
             <Rect x={1.5} y={2} width={13} height={6} rx={1} fill={colors.stageRaised} />
@@ -88,7 +101,7 @@ export function Truck() {
         }
         rightFace={<Rect x={1.5} y={2} width={7} height={6} rx={1} fill={colors.stageRaised} />}
       />
-      {[45, 19].map((y) => (
+      {[41, 15].map((y) => (
         <Plane key={y} facing="right" origin={[43.5, y, 3.5]}>
           <Circle r={3.8} fill={colors.stageRaised} />
           <Circle r={1.5} fill={colors.surface} />
@@ -101,8 +114,8 @@ export function Truck() {
 export function Barrier() {
   return (
     <>
-      <Box origin={[9, 76, 0]} size={[6, 6, 14]} color={colors.primaryOnStage} />
-      <Plane facing="left" origin={[13, 82, 10]}>
+      <Box origin={[8, 80, 0]} size={[6, 6, 12]} />
+      <Plane facing="left" origin={[12, 86, 8]}>
         <Path d="M0 0h40" stroke={colors.primary} strokeWidth={2.8} strokeLinecap="round" />
         <Path d="M5 0h32" stroke={colors.surface} strokeWidth={2.8} strokeDasharray="6 6" />
       </Plane>

@@ -24,7 +24,7 @@ export function AccountDetails() {
             <AppText variant="caption" tone="secondary">
               {label}
             </AppText>
-            <AppText variant="mono" selectable style={styles.value}>
+            <AppText variant="label" selectable style={styles.value}>
               {value}
             </AppText>
           </View>

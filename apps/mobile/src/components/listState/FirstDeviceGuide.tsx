@@ -1,6 +1,6 @@
 import { sizes, spacing } from '@tiltwatch/design-tokens';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCanManage } from '../../hooks/useSession';
 import { useLayout } from '../../theme/useLayout';
 import { SiteIllustration } from '../illustrations';
@@ -11,18 +11,16 @@ import { useFirstDeviceAction } from './useFirstDeviceAction';
 
 const MAX_LANDSCAPE_WIDTH = 1040;
 // Keeps the action above the tab bar on the smallest phone.
-const PHONE_ILLUSTRATION_FRACTION = 0.27;
-const TABLET_ILLUSTRATION_HEIGHT = 400;
+const ILLUSTRATION_WINDOW_FRACTION = 0.285;
 
 /** The Devices tab of an account with no devices. */
 export function FirstDeviceGuide() {
   const { t } = useTranslation('listStates');
   const { height, isLandscape, isTablet } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const canManage = useCanManage();
   const action = useFirstDeviceAction();
-  const portraitHeight = isTablet
-    ? TABLET_ILLUSTRATION_HEIGHT
-    : height * PHONE_ILLUSTRATION_FRACTION;
+  const portraitHeight = (height * ILLUSTRATION_WINDOW_FRACTION) / fontScale;
   const hasDetailsInColumn = isTablet && isLandscape;
   const details = (
     <>
@@ -38,6 +36,7 @@ export function FirstDeviceGuide() {
     >
       <View style={isLandscape && styles.row}>
         <SiteIllustration
+          fadeEdge={isLandscape ? 'right' : 'bottom'}
           style={isLandscape ? styles.illustrationColumn : { height: portraitHeight }}
         />
         <View style={[isLandscape && styles.textColumn, hasDetailsInColumn && styles.tabletColumn]}>

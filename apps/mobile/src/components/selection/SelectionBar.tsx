@@ -1,10 +1,20 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { radius, sizes, spacing } from '@tiltwatch/design-tokens';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { Button, Card } from '../ui';
 import type { Selection } from './useSelection';
+
+/** The tab bar hides while a selection bar is visible. */
+export const selectionBarStore = createStore(() => ({ isVisible: false }));
+
+function registerVisibleBar(): () => void {
+  selectionBarStore.setState({ isVisible: true });
+  return () => selectionBarStore.setState({ isVisible: false });
+}
 
 interface SelectionBarProps {
   selection: Selection;
@@ -17,6 +27,7 @@ export function SelectionBar({ selection, onDelete }: SelectionBarProps) {
   const { t } = useTranslation(['listStates', 'ui']);
   const isOffline = useIsOffline();
   const selectedCount = selection.selectedIds.size;
+  useFocusEffect(registerVisibleBar);
 
   return (
     <Card role="toolbar" style={styles.bar}>

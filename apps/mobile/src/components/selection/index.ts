@@ -1,2 +1,2 @@
-export { SelectionBar } from './SelectionBar';
+export { SelectionBar, selectionBarStore } from './SelectionBar';
 export { useSelection, type Selection } from './useSelection';

@@ -1,6 +1,9 @@
+import { spacing } from '@tiltwatch/design-tokens';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, Field, SegmentedControl } from '../../components/ui';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useLayout } from '../../theme/useLayout';
 import { CodeScanner } from './CodeScanner';
 import { PairingError } from './PairingError';
 import { useCodeLookup, type PairingMatch } from './useCodeLookup';
@@ -20,6 +23,7 @@ interface CodeStepProps {
 
 export function CodeStep({ draft, onChangeDraft, onMatch }: CodeStepProps) {
   const { t } = useTranslation('addDevice');
+  const { isCompactHeight } = useLayout();
   const isOffline = useIsOffline();
   const lookup = useCodeLookup(onMatch);
   const errorBanner = <PairingError error={lookup.error} onRetry={lookup.retryLookup} />;
@@ -39,14 +43,16 @@ export function CodeStep({ draft, onChangeDraft, onMatch }: CodeStepProps) {
         onChange={(method) => updateDraft({ method })}
       />
       {draft.method === 'scan' ? (
-        <>
-          {errorBanner}
-          <CodeScanner
-            isChecking={lookup.isPending}
-            onScan={lookup.handleScan}
-            onTypeCode={() => updateDraft({ method: 'type' })}
-          />
-        </>
+        <View style={[styles.scanArea, isCompactHeight && styles.scanRow]}>
+          {lookup.error && <View style={isCompactHeight && styles.column}>{errorBanner}</View>}
+          <View style={isCompactHeight ? styles.column : styles.scanArea}>
+            <CodeScanner
+              isChecking={lookup.isPending}
+              onScan={lookup.handleScan}
+              onTypeCode={() => updateDraft({ method: 'type' })}
+            />
+          </View>
+        </View>
       ) : (
         <Card>
           <Field
@@ -78,3 +84,9 @@ export function CodeStep({ draft, onChangeDraft, onMatch }: CodeStepProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  scanArea: { flexGrow: 1, gap: spacing.md },
+  scanRow: { flexDirection: 'row-reverse' },
+  column: { flex: 1 },
+});

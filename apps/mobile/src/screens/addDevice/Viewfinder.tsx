@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { colors, radius, sizes, spacing } from '@tiltwatch/design-tokens';
+import { colors, radius, spacing } from '@tiltwatch/design-tokens';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,6 @@ export function Viewfinder({ isChecking, onScan, onError }: ViewfinderProps) {
   const isOffline = useIsOffline();
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const activeStatus = isChecking ? 'checking' : 'aim';
 
   return (
     <View style={styles.viewfinder}>
@@ -42,7 +41,7 @@ export function Viewfinder({ isChecking, onScan, onError }: ViewfinderProps) {
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.overlay}>
-        <Svg aria-hidden width="78%" height="100%" viewBox="0 0 100 100" style={styles.frame}>
+        <Svg aria-hidden width="68%" height="100%" viewBox="0 0 100 100" style={styles.frame}>
           <Path
             d={FRAME_CORNERS_PATH}
             fill="none"
@@ -51,23 +50,21 @@ export function Viewfinder({ isChecking, onScan, onError }: ViewfinderProps) {
             strokeLinecap="round"
           />
         </Svg>
-        {isChecking && <Spinner size="large" surface="dark" />}
+        {isChecking && <Spinner label={t('scanner.checking')} size="large" surface="dark" />}
+        {isOffline && <Pill surface="dark" label={t('scanner.paused')} />}
       </View>
-      <View style={styles.controls}>
-        <View style={styles.status}>
-          <Pill surface="dark" label={t(`scanner.${isOffline ? 'paused' : activeStatus}`)} />
-        </View>
-        {hasTorch && (
-          <IconButton
-            icon={Flashlight}
-            label={t('scanner.torch')}
-            surface="dark"
-            selected={isTorchOn}
-            disabled={isOffline}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-        )}
-      </View>
+
+      {hasTorch && (
+        <IconButton
+          icon={Flashlight}
+          label={t('scanner.torch')}
+          surface="dark"
+          selected={isTorchOn}
+          disabled={isOffline}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+          style={styles.torch}
+        />
+      )}
     </View>
   );
 }
@@ -88,12 +85,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   frame: { position: 'absolute', maxWidth: MAX_FRAME_SIZE },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-    margin: spacing.md,
-  },
-  status: { flex: 1 },
+  torch: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });

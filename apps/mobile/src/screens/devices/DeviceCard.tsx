@@ -13,8 +13,8 @@ interface DeviceCardProps {
   width: number;
   /** Undefined outside multi-select. */
   selected?: boolean;
-  onPress: (deviceId: string) => void;
-  onLongPress?: (deviceId: string) => void;
+  onPress: (device: Device) => void;
+  onLongPress?: (device: Device) => void;
 }
 
 export const DeviceCard = memo(function DeviceCard({
@@ -31,8 +31,8 @@ export const DeviceCard = memo(function DeviceCard({
     <Touchable
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={selected}
-      onPress={() => onPress(device.id)}
-      onLongPress={onLongPress && (() => onLongPress(device.id))}
+      onPress={() => onPress(device)}
+      onLongPress={onLongPress && (() => onLongPress(device))}
       style={{ width }}
     >
       <Card padded={false} style={[styles.card, selected && styles.selected]}>
@@ -73,14 +73,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  name: { maxWidth: '100%' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
   indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   statuses: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   mark: { position: 'absolute', top: spacing.md, right: spacing.md },

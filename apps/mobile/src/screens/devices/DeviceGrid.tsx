@@ -6,6 +6,7 @@ import type { Selection } from '../../components/selection';
 import { useContentStyle } from '../../components/ui';
 import { useCanManage } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';
+import { prefetchStream } from '../../services/live/streamRequests';
 import { DeviceCard } from './DeviceCard';
 import { DeviceGridSkeleton } from './DeviceGridSkeleton';
 import { GRID_GAP, useDeviceGrid } from './useDeviceGrid';
@@ -33,16 +34,20 @@ export function DeviceGrid({ devices, state, selection }: DeviceGridProps) {
   const refreshControl = usePullToRefresh(state.refetch);
 
   const openLiveView = useCallback(
-    (deviceId: string) => navigation.navigate('LiveView', { deviceId }),
+    (device: Device) => {
+      prefetchStream(device);
+      navigation.navigate('LiveView', { deviceId: device.id });
+    },
     [navigation],
   );
+  const toggleDevice = useCallback((device: Device) => toggleItem(device.id), [toggleItem]);
   const renderDevice: ListRenderItem<Device> = ({ item }) => (
     <DeviceCard
       device={item}
       width={cardWidth}
       selected={isSelecting ? selectedIds.has(item.id) : undefined}
-      onPress={isSelecting ? toggleItem : openLiveView}
-      onLongPress={canManage ? toggleItem : undefined}
+      onPress={isSelecting ? toggleDevice : openLiveView}
+      onLongPress={canManage ? toggleDevice : undefined}
     />
   );
 

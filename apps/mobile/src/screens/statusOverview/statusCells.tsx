@@ -1,11 +1,19 @@
 import { hasCapability, isBatteryLow, type Device } from '@tiltwatch/contracts';
 import { useTranslation } from 'react-i18next';
 import { BatteryIndicator, SignalIndicator } from '../../components/device';
-import { AppText, Pill } from '../../components/ui';
+import { AppText } from '../../components/ui';
 import { hasSdError, hasWeakSignal } from './deviceProblems';
 
 export interface CellProps {
   device: Device;
+}
+
+function ProblemText({ text }: { text: string }) {
+  return (
+    <AppText variant="small" tone="warning">
+      {text}
+    </AppText>
+  );
 }
 
 export function NameCell({ device }: CellProps) {
@@ -14,7 +22,7 @@ export function NameCell({ device }: CellProps) {
   return (
     <>
       <AppText variant="bodyStrong">{device.name}</AppText>
-      {hasSdError(device) && <Pill tone="warning" label={t('sdError')} />}
+      {hasSdError(device) && <ProblemText text={t('sdError')} />}
     </>
   );
 }
@@ -31,7 +39,7 @@ export function BatteryCell({ device }: CellProps) {
   return (
     <>
       <BatteryIndicator device={device} />
-      {isBatteryLow(device) && <Pill tone="warning" label={t('devices:battery.low')} />}
+      {isBatteryLow(device) && <ProblemText text={t('devices:battery.low')} />}
     </>
   );
 }
@@ -53,11 +61,7 @@ export function SignalCell({ device }: CellProps) {
   return (
     <>
       <SignalIndicator device={device} />
-      {hasWeakSignal(device) && (
-        <AppText variant="small" tone="warning">
-          {t('weakSignal')}
-        </AppText>
-      )}
+      {hasWeakSignal(device) && <ProblemText text={t('weakSignal')} />}
     </>
   );
 }
