@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 import { systemClock } from '@tiltwatch/server/runtime/clock';
 import { ConfigurationError } from '@tiltwatch/server/runtime/configurationError';
@@ -6,6 +7,7 @@ import { readSettings } from '@tiltwatch/server/runtime/settings';
 import { type RunningServer, startServer } from '@tiltwatch/server/server';
 import { build as createPrettyStream } from 'pino-pretty';
 import { createServer as createViteServer, mergeConfig } from 'vite';
+import { startMediaMtx } from '../mediamtx';
 import { createViteConfig } from '../preview/viteConfig';
 import { startPreviewServer } from '../previewServer/previewServer';
 import { createDevApi } from './devApi';
@@ -25,11 +27,25 @@ interface DevOptions extends DevSettings {
   onLockLost(error: Error): void;
 }
 
+/** Returns the server settings that point at the MediaMTX it starts. */
+async function startVideo({ onStarted }: DevOptions) {
+  const missingProgram = ['ffmpeg', 'mediamtx'].find((name) => spawnSync(name, ['-h']).error);
+  if (missingProgram) {
+    throw new ConfigurationError(
+      `npm run dev:video needs ${missingProgram} on the PATH. npm run dev works without it.`,
+    );
+  }
+  const mediaMtx = await startMediaMtx();
+  onStarted(mediaMtx);
+  return mediaMtx.environment;
+}
+
 async function startSeededServer(options: DevOptions, cameras: DevCamera[]) {
   const settings = readSettings({
     LOG_LEVEL: 'error',
     ...process.env,
     ...options.serverEnvironment,
+    ...(options.hasVideo && (await startVideo(options))),
   });
   const logger = createLogger(settings.logLevel, createPrettyStream({ sync: true }));
   const serverOptions = { settings, logger, clock: systemClock, onLockLost: options.onLockLost };
