@@ -3,7 +3,7 @@ import { endpoints, type Device } from '@tiltwatch/contracts';
 import { subscribeToFeed } from './eventFeed';
 import type { RequestOptions } from './httpTransport';
 import { clearImageCache } from './imageCache';
-import { saveOfflineCache } from './offlineCache';
+import { prefetchOfflineLists, saveOfflineCache } from './offlineCache';
 import { getQueryOptions, queryClient, updateQueryData } from './queryCache';
 import type { Session } from './session';
 
@@ -54,6 +54,7 @@ function purgeRemovedDevices(session: Session): void {
   void queryClient.resetQueries({ predicate: (query) => !isSafeToKeep(query) });
   saveOfflineCache(session);
   clearImageCache();
+  prefetchOfflineLists();
 }
 
 /** Fetches the device list, and keeps it current from the feed. */

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { LIMITS, nameSchema } from '@tiltwatch/contracts';
+import { nameSchema } from '@tiltwatch/contracts';
 import { spacing } from '@tiltwatch/design-tokens';
 import Cctv from 'lucide-react-native/icons/cctv';
 import Check from 'lucide-react-native/icons/check';
@@ -10,16 +10,12 @@ import { AppText, Button, Card, Field, IconTile, Pill } from '../../components/u
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { storeDevice } from '../../services/deviceList';
 import { queryClient } from '../../services/queryCache';
+import { getNameError } from '../../utils/nameError';
 import { createDeviceRegistration } from './deviceRegistration';
 import { PairingError } from './PairingError';
 import type { PairingMatch } from './useCodeLookup';
 
 const MUTATION_KEY = ['registerDevice'];
-
-function getNameProblem(issueCode: string | undefined) {
-  if (issueCode === 'too_small') return 'missing';
-  return issueCode === 'too_big' ? 'tooLong' : 'unprintable';
-}
 
 interface NameStepProps {
   match: PairingMatch;
@@ -39,14 +35,13 @@ export function NameStep({ match, name, onChangeName, onChangeCode, onRegistered
     mutationFn: registration.registerDevice,
     onSuccess: storeDevice,
   });
-  const parsedName = nameSchema.safeParse(name);
-  const nameProblem = parsedName.error && getNameProblem(parsedName.error.issues[0]?.code);
+  const nameError = getNameError(name);
 
   function submitName() {
     setHasSubmitted(true);
     // The second tap of a double tap can arrive before isPending has rendered.
-    if (!parsedName.success || queryClient.isMutating({ mutationKey: MUTATION_KEY })) return;
-    mutate(parsedName.data, { onSuccess: (device) => onRegistered(device.id) });
+    if (nameError || queryClient.isMutating({ mutationKey: MUTATION_KEY })) return;
+    mutate(nameSchema.parse(name), { onSuccess: (device) => onRegistered(device.id) });
   }
 
   return (
@@ -64,11 +59,7 @@ export function NameStep({ match, name, onChangeName, onChangeCode, onRegistered
         <Field
           label={t('name.label')}
           hint={t('name.hint')}
-          error={
-            hasSubmitted && nameProblem
-              ? t(`name.${nameProblem}`, { maxLength: LIMITS.maxNameLength })
-              : null
-          }
+          error={hasSubmitted ? nameError : null}
           value={name}
           onChangeText={onChangeName}
           onSubmitEditing={submitName}

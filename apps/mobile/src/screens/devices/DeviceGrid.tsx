@@ -28,7 +28,7 @@ interface DeviceGridProps {
 export function DeviceGrid({ devices, state, selection }: DeviceGridProps) {
   const navigation = useAppNavigation();
   const canManage = useCanManage();
-  const { columnCount, cardWidth } = useDeviceGrid();
+  const { columnCount, cellWidth } = useDeviceGrid();
   const { isActive: isSelecting, selectedIds, toggleItem } = selection;
   const contentStyle = useContentStyle({ fullWidth: true, hasTabBar: !isSelecting });
   const refreshControl = usePullToRefresh(state.refetch);
@@ -44,7 +44,7 @@ export function DeviceGrid({ devices, state, selection }: DeviceGridProps) {
   const renderDevice: ListRenderItem<Device> = ({ item }) => (
     <DeviceCard
       device={item}
-      width={cardWidth}
+      width={cellWidth}
       selected={isSelecting ? selectedIds.has(item.id) : undefined}
       onPress={isSelecting ? toggleDevice : openLiveView}
       onLongPress={canManage ? toggleDevice : undefined}

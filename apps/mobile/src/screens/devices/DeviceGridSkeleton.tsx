@@ -6,12 +6,12 @@ import { GRID_GAP, THUMBNAIL_ASPECT_RATIO, useDeviceGrid } from './useDeviceGrid
 const ROW_COUNT = 2;
 
 export function DeviceGridSkeleton() {
-  const { columnCount, cardWidth } = useDeviceGrid();
+  const { columnCount, cellWidth } = useDeviceGrid();
 
   return (
     <SkeletonGroup style={styles.grid}>
       {Array.from({ length: ROW_COUNT * columnCount }, (_, index) => (
-        <Card key={index} padded={false} style={{ width: Math.floor(cardWidth) }}>
+        <Card key={index} padded={false} style={{ width: Math.floor(cellWidth) }}>
           <Skeleton aspectRatio={THUMBNAIL_ASPECT_RATIO} borderRadius={0} />
           <View style={styles.details}>
             <Skeleton width="55%" height={spacing.lg} />
