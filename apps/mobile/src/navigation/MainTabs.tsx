@@ -4,6 +4,8 @@ import Cctv from 'lucide-react-native/icons/cctv';
 import Images from 'lucide-react-native/icons/images';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { selectionBarStore } from '../components/selection';
 import { FloatingTabBar, type TabItem } from '../components/ui';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AlarmsScreen } from '../screens/alarms/AlarmsScreen';
@@ -19,6 +21,9 @@ const Tabs = createBottomTabNavigator<TabParams>();
 function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const unreadCount = useUnreadAlarmCount();
+  const isSelecting = useStore(selectionBarStore, (selectionBar) => selectionBar.isVisible);
+  if (isSelecting) return null;
+
   const tabs: TabItem<keyof TabParams>[] = [
     { key: 'Devices', label: t('tabs.devices'), icon: Cctv },
     { key: 'Alarms', label: t('tabs.alarms'), icon: Bell, badgeCount: unreadCount },
