@@ -24,19 +24,18 @@ export const nameSchema = z
   .max(LIMITS.maxNameLength)
   .pipe(printableTextSchema);
 
-function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
+/** Accepts any letter case, and gives the zone's canonical name. */
 export const timeZoneSchema = z
   .string()
   .trim()
-  .refine(isKnownTimeZone, 'Expected an IANA time zone, such as Europe/Berlin');
+  .transform((timeZone, context) => {
+    try {
+      return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    } catch {
+      context.addIssue('Expected an IANA time zone, such as Europe/Berlin');
+      return z.NEVER;
+    }
+  });
 
 export const pageQuerySchema = z.object({
   cursor: printableTextSchema.max(200).optional(),

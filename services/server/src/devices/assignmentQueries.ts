@@ -73,3 +73,12 @@ export async function getUserAccess(database: Queryable, userId: string): Promis
   );
   return access ?? { canManage: false, sessionIds: [], deviceIds: [] };
 }
+
+/** Returns one row for each user who has a device. */
+export function listAllAssignments(database: Queryable) {
+  return database.queryRows<{ userId: string; username: string; deviceIds: string[] }>(
+    `SELECT u.id AS "userId", u.username, json_agg(a.device_id) AS "deviceIds"
+     FROM device_assignments a JOIN users u ON u.id = a.user_id
+     GROUP BY u.id ORDER BY u.username_key`,
+  );
+}

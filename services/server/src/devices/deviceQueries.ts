@@ -160,3 +160,8 @@ export async function lockDeviceByPairingCode(
   // A second statement takes a new snapshot, which shows what the previous lock holder assigned.
   return row && findDeviceRecord(transaction, row.id);
 }
+
+/** Also deletes every row that belongs to the device. */
+export async function deleteDevice(database: Queryable, deviceId: string): Promise<void> {
+  await database.queryRows('DELETE FROM devices WHERE id = $1', [deviceId]);
+}

@@ -27,7 +27,7 @@ export interface Settings {
   mediaMtx: MediaMtxSettings | null;
 }
 
-function createIntegerSchema(min: number, max: number) {
+export function createIntegerSchema(min: number, max: number) {
   const rule = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number(rule).int(rule).min(min, rule).max(max, rule);
 }

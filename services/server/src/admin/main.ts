@@ -1,0 +1,3 @@
+import { runAdmin } from './program';
+
+process.exitCode = await runAdmin(process.argv.slice(2), process.env, process);

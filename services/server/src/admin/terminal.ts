@@ -1,0 +1,44 @@
+import { createInterface } from 'node:readline';
+import type { Readable, Writable } from 'node:stream';
+import promptForPassword from '@inquirer/password';
+import Table from 'cli-table3';
+import { AdminError } from './adminError';
+
+/** Results go to `stdout`. Prompts and errors go to `stderr`, so that `--json` output stays parsable. */
+export interface Terminal {
+  stdin: Readable & { isTTY?: boolean };
+  stdout: Writable;
+  stderr: Writable;
+}
+
+async function readLine({ stdin }: Terminal): Promise<string> {
+  const lines = createInterface({ input: stdin });
+  try {
+    for await (const line of lines) return line;
+    return '';
+  } finally {
+    lines.close();
+  }
+}
+
+/** Prompts on a terminal, and otherwise reads the first line of standard input. */
+export async function readPassword(terminal: Terminal, message: string): Promise<string> {
+  if (!terminal.stdin.isTTY) return readLine(terminal);
+  return promptForPassword(
+    { message, mask: true },
+    { input: terminal.stdin, output: terminal.stderr },
+  ).catch(() => {
+    throw new AdminError('failed', 'Cancelled. Nothing was changed.');
+  });
+}
+
+export async function askForConfirmation(terminal: Terminal, question: string): Promise<boolean> {
+  terminal.stderr.write(`${question} [y/N] `);
+  return /^y(es)?$/i.test((await readLine(terminal)).trim());
+}
+
+export function formatTable(headings: string[], rows: string[][]): string {
+  const table = new Table({ head: headings, style: { head: [], border: [], compact: true } });
+  table.push(...rows);
+  return table.toString();
+}
