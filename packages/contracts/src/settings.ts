@@ -4,15 +4,20 @@ import { idSchema } from './primitives';
 import { workingHoursSchema } from './workingHours';
 
 export const SLEEP_IDLE_SEC = { min: 30, max: 3600 } as const;
+export const MOTION_SENSITIVITY = { min: 1, max: 5 } as const;
+export const NIGHT_MODES = ['auto', 'on', 'off'] as const;
+export const SLEEP_MODES = ['never', 'idle', 'schedule'] as const;
+
+export const sleepIdleSecSchema = z.int().min(SLEEP_IDLE_SEC.min).max(SLEEP_IDLE_SEC.max);
 
 const editableSettingsSchema = z.object({
   resolution: z.string().regex(/^\d{1,5}x\d{1,5}$/, 'Expected WIDTHxHEIGHT'),
   flip: z.boolean(),
-  nightMode: z.enum(['auto', 'on', 'off']),
-  motionSensitivity: z.int().min(1).max(5),
+  nightMode: z.enum(NIGHT_MODES),
+  motionSensitivity: z.int().min(MOTION_SENSITIVITY.min).max(MOTION_SENSITIVITY.max),
   workingHours: workingHoursSchema,
-  sleepMode: z.enum(['never', 'idle', 'schedule']),
-  sleepIdleSec: z.int().min(SLEEP_IDLE_SEC.min).max(SLEEP_IDLE_SEC.max),
+  sleepMode: z.enum(SLEEP_MODES),
+  sleepIdleSec: sleepIdleSecSchema,
 });
 export type EditableSettings = z.infer<typeof editableSettingsSchema>;
 export type NightMode = EditableSettings['nightMode'];

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 export const DAY_START = '00:00';
 export const DAY_END = '24:00';
-const MAX_RANGE_COUNT = 70;
+export const MAX_WORKING_RANGE_COUNT = 70;
 
 export const workingRangeSchema = z.object({
   day: z.int().min(0).max(6).describe('0 is Sunday.'),
@@ -39,7 +39,7 @@ const VIOLATION_MESSAGES = {
 
 export const workingHoursSchema = z
   .array(workingRangeSchema)
-  .max(MAX_RANGE_COUNT)
+  .max(MAX_WORKING_RANGE_COUNT)
   .superRefine((ranges, context) => {
     const violation = findWorkingHoursViolation(ranges);
     if (!violation) return;

@@ -30,7 +30,9 @@ export const formatProcedure: JobProcedure = {
       run.recordProgress({ phase: 'accepted' });
       return null;
     }
-    if (sdStatus !== 'ok') return createFailure(MESSAGES.failed);
+    // A camera may leave the card out of its list while it formats it.
+    if (sdStatus === 'none') return null;
+    if (sdStatus === 'error') return createFailure(MESSAGES.failed);
     if (job.phase === 'accepted') return createSuccess(MESSAGES.formatted);
     return elapsedMs < CONFIRMATION_TIMEOUT_MS ? null : createFailure(MESSAGES.unconfirmed);
   },
