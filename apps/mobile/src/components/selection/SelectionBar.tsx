@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { Button, Card } from '../ui';
+import { Button, Card, useTabBarLayout } from '../ui';
 import type { Selection } from './useSelection';
 
 /** The tab bar hides while a selection bar is visible. */
@@ -22,15 +22,17 @@ interface SelectionBarProps {
   onDelete: () => void;
 }
 
-/** The action bar of an active multi-select. Pass it as a `Screen`'s footer. */
+/** The action bar of an active multi-select. Pass it as the footer of a `Screen` with `hasTabBar`. */
 export function SelectionBar({ selection, onDelete }: SelectionBarProps) {
   const { t } = useTranslation(['listStates', 'ui']);
   const isOffline = useIsOffline();
   const selectedCount = selection.selectedIds.size;
+  // The footer's padding reserves room for the tab bar, whose position this bar takes.
+  const marginBottom = -(useTabBarLayout().height + spacing.lg);
   useFocusEffect(registerVisibleBar);
 
   return (
-    <Card role="toolbar" style={styles.bar}>
+    <Card role="toolbar" style={[styles.bar, { marginBottom }]}>
       <Button
         label={t('ui:cancel')}
         variant="secondary"
