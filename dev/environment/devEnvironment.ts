@@ -70,7 +70,13 @@ async function startDevPreview(options: DevOptions, server: RunningServer, camer
       appType: 'mpa',
       // Vite's plugins skip a directory named node_modules.
       cacheDir: path.join(options.dataDirectory, 'node_modules/.vite'),
-      server: { middlewareMode: true, ws: { server: preview.httpServer } },
+      // A cache that lacks a newly imported icon makes the first page load fail and reload.
+      optimizeDeps: { force: true },
+      server: {
+        middlewareMode: true,
+        warmup: { clientFiles: ['main.tsx'] },
+        ws: { server: preview.httpServer },
+      },
     }),
   );
   options.onStarted(vite);

@@ -60,8 +60,14 @@ export function createApiProxy(serverUrl: string) {
   }
 
   function proxyUpgrade(incoming: IncomingMessage, socket: Duplex) {
+    // Vite answers its own upgrades. Any other must be refused, such as Expo's search for Metro:
+    // Chromium holds back every later WebSocket to this origin while one handshake is pending.
+    if (incoming.headers['sec-websocket-protocol']?.startsWith('vite-')) return;
     const path = getApiPath(incoming.url);
-    if (path === null || !admitStream(socket)) return;
+    if (path === null || !admitStream(socket)) {
+      socket.destroy();
+      return;
+    }
     const upstream = connect({ host, port: Number(port), noDelay: true });
     upstream.write(formatUpgradeRequest(path, incoming));
     pipeline(socket, upstream, socket, ignoreError);

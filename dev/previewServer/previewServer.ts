@@ -19,7 +19,7 @@ export async function startPreviewServer(serverUrl: string, port = 0): Promise<P
   const proxy = createApiProxy(serverUrl);
   const app = express().use(proxy.proxyRequest);
   const httpServer = createServer(app).on('upgrade', proxy.proxyUpgrade);
-  // closeAllConnections() skips upgrades, such as the one with which Expo looks for Metro.
+  // closeAllConnections() would skip WebSockets.
   const sockets = new Set<Socket>();
   httpServer.on('connection', (socket) => {
     sockets.add(socket);

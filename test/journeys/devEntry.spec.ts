@@ -2,7 +2,9 @@ import { expect, submitSignInForm } from './support';
 import { test } from './support/devEntry';
 import { collectPageFaults } from './support/pageFaults';
 
-test('npm run dev takes a newcomer from no database to a camera', async ({ devEntry, page }) => {
+test.describe.configure({ timeout: 240_000 });
+
+test('npm run dev takes a newcomer from no database to steering', async ({ devEntry, page }) => {
   const faults = collectPageFaults(page, new Set([new URL(devEntry.printedUrl).host]));
   const app = page.frameLocator('iframe');
 
@@ -15,7 +17,17 @@ test('npm run dev takes a newcomer from no database to a camera', async ({ devEn
   await test.step('the dev page assigns a camera', async () => {
     const account = page.getByRole('group', { name: 'new-operator' });
     await account.getByRole('button', { name: 'Assign' }).click();
-    await expect(account).toContainText('1 camera');
+    await app.getByRole('button', { name: 'Yard' }).click();
+    await expect(app.getByText('Live', { exact: true })).toBeVisible();
+  });
+
+  await test.step('holding the pad with the mouse pans the simulated camera', async () => {
+    const panMeter = page.getByRole('region', { name: 'Yard' }).getByRole('meter', { name: 'Pan' });
+    // The pad's touch surface covers its buttons.
+    await app.getByRole('button', { name: 'Move right' }).hover({ force: true });
+    await page.mouse.down();
+    await expect.poll(async () => Number(await panMeter.getAttribute('value'))).toBeGreaterThan(0);
+    await page.mouse.up();
   });
 
   expect(faults).toEqual([]);

@@ -30,6 +30,8 @@ export const test = base.extend<{ devEntry: DevEntry }>({
   viewport: { width: 1440, height: 900 },
   isMobile: false,
   hasTouch: false,
+  // The first action waits for Vite to compile the app, within the test's own timeout.
+  actionTimeout: 0,
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   devEntry: async ({}, use) => {
     const database = await createTestDatabase();
