@@ -9,6 +9,7 @@ const timeouts = {
 
 export default defineConfig({
   test: {
+    globalSetup: 'test/support/globalSetup.ts',
     projects: [
       {
         test: {

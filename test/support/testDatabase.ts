@@ -20,6 +20,16 @@ export async function createTestDatabase(baseUrl = BASE_URL) {
   await runMaintenanceSql(baseUrl, `CREATE DATABASE ${name}`);
   return {
     url: buildDatabaseUrl(baseUrl, name),
+    /** Has the effect of stopping PostgreSQL, on this database alone. */
+    async refuseConnections() {
+      await runMaintenanceSql(baseUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+      await runMaintenanceSql(
+        baseUrl,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}'`,
+      );
+    },
+    acceptConnections: () =>
+      runMaintenanceSql(baseUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS true`),
     drop: () => runMaintenanceSql(baseUrl, `DROP DATABASE ${name} WITH (FORCE)`),
   };
 }

@@ -116,6 +116,7 @@ export async function startTestServer({
     /** The settings of this server, for a child process such as the admin command. */
     environment,
     logLines,
+    testDatabase,
     get context() {
       return server.context;
     },
@@ -160,8 +161,11 @@ export async function startTestServer({
     /** Stops the server, runs `whileStopped`, and starts it again on the same port. */
     async restart(whileStopped?: () => unknown) {
       await server.close();
-      await whileStopped?.();
-      server = await startOnPort(new URL(url).port);
+      try {
+        await whileStopped?.();
+      } finally {
+        server = await startOnPort(new URL(url).port);
+      }
     },
 
     async close() {

@@ -1,8 +1,8 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+// SQLSTATEs: connection exception, no resources, database not accepting connections, shutdown.
+const UNAVAILABLE_SQLSTATE = /^(08|53|55000|57)/;
 
 export class DatabaseUnavailableError extends Error {
   override readonly name = 'DatabaseUnavailableError';
