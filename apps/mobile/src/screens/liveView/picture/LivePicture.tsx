@@ -28,7 +28,7 @@ export function LivePicture({ device, picture, muted, isTalking, chipInset }: Li
   useEffect(() => setTalking(isTalking), [isTalking, setTalking]);
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.stage]}>
+    <View testID="live-picture" style={[StyleSheet.absoluteFill, styles.stage]}>
       <View
         accessible
         role="img"
