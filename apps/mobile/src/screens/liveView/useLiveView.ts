@@ -1,6 +1,7 @@
-import { useFocusEffect, usePreventRemove } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import type { Device } from '@tiltwatch/contracts';
 import { useEffect, useState } from 'react';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useAppNavigation } from '../../navigation/routes';
 import { getPlatform } from '../../platform';
 import { subscribeToSteeringEvents } from '../../services/steering/steeringQueries';
@@ -44,10 +45,9 @@ export function useLiveView(device: Device) {
 
   useEffect(() => subscribeToSteeringEvents(), []);
   useFocusEffect(keepScreenAwake);
-  usePreventRemove(isFullScreen, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK') setIsFullScreen(false);
-    else navigation.dispatch(action);
-  });
+  useHardwareBack(isDrawerOpen || isFullScreen, () =>
+    isDrawerOpen ? setIsDrawerOpen(false) : setIsFullScreen(false),
+  );
 
   return {
     device,
@@ -65,7 +65,7 @@ export function useLiveView(device: Device) {
     setIsMuted,
     isTalking,
     setIsTalking,
-    goBack: () => navigation.goBack(),
+    goBack: () => (isFullScreen ? setIsFullScreen(false) : navigation.goBack()),
     openSettings: () => navigation.navigate('DeviceSettings', { deviceId: device.id }),
   };
 }

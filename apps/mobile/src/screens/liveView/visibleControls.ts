@@ -1,6 +1,8 @@
-import { hasCapability, type Device } from '@tiltwatch/contracts';
+import { hasCapability, type Capability, type Device } from '@tiltwatch/contracts';
 
-export interface VisibleControls {
+const DEVICE_CONTROL_CAPABILITIES: Capability[] = ['talk', 'siren', 'light', 'timelapse'];
+
+interface VisibleControls {
   /** The pad, home, the patrol points and the tour. */
   panTilt: boolean;
   zoom: boolean;
@@ -13,7 +15,10 @@ export interface VisibleControls {
 export function getVisibleControls(
   device: Pick<Device, 'online' | 'capabilities'>,
 ): VisibleControls {
-  const panTilt = device.online && hasCapability(device, 'ptz');
-  const zoom = device.online && hasCapability(device, 'zoom');
-  return { panTilt, zoom, steering: panTilt || zoom, deviceControls: device.online };
+  const isAvailable = (capability: Capability) =>
+    device.online && hasCapability(device, capability);
+  const panTilt = isAvailable('ptz');
+  const zoom = isAvailable('zoom');
+  const deviceControls = DEVICE_CONTROL_CAPABILITIES.some(isAvailable);
+  return { panTilt, zoom, steering: panTilt || zoom, deviceControls };
 }

@@ -1,55 +1,53 @@
 import { useIsFocused } from '@react-navigation/native';
-import { radius, spacing } from '@tiltwatch/design-tokens';
+import { spacing } from '@tiltwatch/design-tokens';
+import { useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card } from '../../../components/ui';
 import { DeviceControls } from '../controls';
-import { LockNotice } from '../steering/LockNotice';
-import { SpeedSlider } from '../steering/SpeedSlider';
 import type { LiveView } from '../useLiveView';
 import { LiveBanners } from './LiveBanners';
 import { OverlayHeader } from './OverlayHeader';
+import { OverlaySteering } from './OverlaySteering';
 import { OverlayTour } from './OverlayTour';
-import { PadAndZoom } from './PadAndZoom';
 
-const MAX_NOTICE_WIDTH = 320;
+const MIN_COLUMN_WIDTH = 252;
+const MAX_COLUMN_WIDTH = 300;
 
 /** Dark glass over the picture: steering under the right thumb, and the rest under the left. */
 export function OverlayControls({ view }: { view: LiveView }) {
-  const { device, presets, steering, visible } = view;
+  const { device, presets, visible, isDrawerOpen } = view;
   const isFocused = useIsFocused();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm);
+  const [areControlsShown, setAreControlsShown] = useState(true);
 
   return (
     <View style={[styles.overlay, { paddingBottom }]}>
       <StatusBar hidden={isFocused} />
-      <OverlayHeader view={view} />
+      {!isDrawerOpen && (
+        <OverlayHeader
+          view={view}
+          areControlsShown={areControlsShown}
+          onToggleControls={() => setAreControlsShown(!areControlsShown)}
+        />
+      )}
       <View style={styles.columns}>
-        {!view.isDrawerOpen && (
+        {!isDrawerOpen && (
           <View style={styles.leftColumn}>
             <LiveBanners device={device} />
-            {visible.panTilt && <OverlayTour controls={presets} />}
-            {visible.deviceControls && (
-              <DeviceControls
-                compact
-                device={device}
-                surface="dark"
-                onTalkingChange={view.setIsTalking}
-              />
+            {areControlsShown && visible.panTilt && <OverlayTour controls={presets} />}
+            {areControlsShown && visible.deviceControls && (
+              <View style={styles.deviceControls}>
+                <DeviceControls
+                  compact
+                  device={device}
+                  surface="dark"
+                  onTalkingChange={view.setIsTalking}
+                />
+              </View>
             )}
           </View>
         )}
-        {visible.steering && (
-          <View style={styles.rightColumn}>
-            <View style={styles.padAndZoom}>
-              <PadAndZoom view={view} surface="dark" />
-            </View>
-            <Card surface="dark" style={styles.speed}>
-              <SpeedSlider steering={steering} surface="dark" />
-            </Card>
-            {steering.lock && <LockNotice lock={steering.lock} surface="dark" />}
-          </View>
-        )}
+        {(areControlsShown || isDrawerOpen) && visible.steering && <OverlaySteering view={view} />}
       </View>
     </View>
   );
@@ -58,15 +56,22 @@ export function OverlayControls({ view }: { view: LiveView }) {
 // The containers let touches through, so that the picture under them can be pinched.
 const styles = StyleSheet.create({
   overlay: { flex: 1, padding: spacing.sm, pointerEvents: 'box-none' },
+  // Wraps where the system refuses to rotate, as in a tablet's split view.
   columns: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-end',
     alignItems: 'flex-end',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  leftColumn: { flex: 1, maxWidth: MAX_NOTICE_WIDTH, gap: spacing.sm, pointerEvents: 'box-none' },
-  rightColumn: { marginLeft: 'auto', gap: spacing.sm, pointerEvents: 'box-none' },
-  padAndZoom: { flexDirection: 'row-reverse', alignItems: 'center', gap: spacing.sm },
-  speed: { paddingVertical: 0, borderRadius: radius.pill },
+  leftColumn: {
+    flexGrow: 1,
+    flexBasis: MIN_COLUMN_WIDTH,
+    maxWidth: MAX_COLUMN_WIDTH,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  deviceControls: { alignSelf: 'flex-start' },
 });

@@ -1,6 +1,8 @@
 import { maxFontScales, radius, sizes, spacing } from '@tiltwatch/design-tokens';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
+import PanelBottomClose from 'lucide-react-native/icons/panel-bottom-close';
+import PanelBottomOpen from 'lucide-react-native/icons/panel-bottom-open';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +12,13 @@ import { PictureButtons } from './PictureButtons';
 
 export const OVERLAY_HEADER_HEIGHT = sizes.touchTarget + spacing.sm;
 
-export function OverlayHeader({ view }: { view: LiveView }) {
+interface OverlayHeaderProps {
+  view: LiveView;
+  areControlsShown: boolean;
+  onToggleControls: () => void;
+}
+
+export function OverlayHeader({ view, areControlsShown, onToggleControls }: OverlayHeaderProps) {
   const { t } = useTranslation(['liveView', 'presets', 'ui']);
 
   return (
@@ -35,7 +43,15 @@ export function OverlayHeader({ view }: { view: LiveView }) {
           {view.device.name}
         </AppText>
       </Card>
-      {view.visible.panTilt && !view.isDrawerOpen && (
+      {view.device.online && (
+        <IconButton
+          surface="dark"
+          icon={areControlsShown ? PanelBottomClose : PanelBottomOpen}
+          label={t(areControlsShown ? 'hideControls' : 'showControls')}
+          onPress={onToggleControls}
+        />
+      )}
+      {view.visible.panTilt && (
         <IconButton
           surface="dark"
           icon={MapPinned}

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'space-evenly',
-    gap: spacing.xs,
+    gap: spacing.xxs,
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
   },

@@ -11,11 +11,11 @@ const ASPECT_RATIO = 16 / 9;
 const OVERLAY_CHIP_INSET = { top: OVERLAY_HEADER_HEIGHT, left: 0 };
 
 export function Stage({ view }: { view: LiveView }) {
-  const { mode } = view;
+  const { mode, isDrawerOpen } = view;
   const { width, gutter } = useLayout();
   const sizeStyles = {
     phone: [styles.shrinkable, { height: width / ASPECT_RATIO }],
-    overlay: StyleSheet.absoluteFill,
+    overlay: isDrawerOpen ? styles.besideDrawer : StyleSheet.absoluteFill,
     tabletLandscape: [styles.rounded, styles.fill],
     tabletPortrait: [
       styles.rounded,
@@ -32,7 +32,7 @@ export function Stage({ view }: { view: LiveView }) {
           picture={view.picture}
           muted={view.isMuted}
           isTalking={view.isTalking}
-          chipInset={mode === 'overlay' ? OVERLAY_CHIP_INSET : undefined}
+          chipInset={mode === 'overlay' && !isDrawerOpen ? OVERLAY_CHIP_INSET : undefined}
         />
       </PinchArea>
       {mode !== 'overlay' && (
@@ -50,6 +50,15 @@ const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
   fill: { flex: 1 },
   rounded: { borderRadius: radius.card },
+  // At the top, so that the pad covers little of the smaller picture.
+  besideDrawer: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: 0,
+    right: spacing.sm,
+    aspectRatio: ASPECT_RATIO,
+    borderRadius: radius.card,
+  },
   buttons: {
     position: 'absolute',
     right: spacing.sm,

@@ -12,12 +12,12 @@ import { ShortcutButton } from './ShortcutButton';
 
 export function SteeringCard({ view }: { view: LiveView }) {
   const { t } = useTranslation('presets');
-  const { steering, presets, visible, mode } = view;
+  const { steering, presets, visible } = view;
 
   return (
     <Card style={styles.card}>
-      <View style={[styles.row, mode !== 'phone' && styles.wideRow]}>
-        {mode === 'phone' && visible.panTilt && (
+      <View style={styles.row}>
+        {visible.panTilt && (
           <View style={styles.shortcuts}>
             <ShortcutButton
               icon={MapPinned}
@@ -42,9 +42,8 @@ export function SteeringCard({ view }: { view: LiveView }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: spacing.sm, paddingTop: spacing.md, paddingBottom: 0 },
+  card: { gap: 0, padding: spacing.xs, paddingTop: spacing.md, paddingBottom: 0 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
-  wideRow: { justifyContent: 'center', gap: spacing.xl, paddingHorizontal: spacing.xl },
   shortcuts: { alignSelf: 'stretch', justifyContent: 'space-around' },
-  speed: { paddingHorizontal: spacing.sm },
+  speed: { paddingHorizontal: spacing.md },
 });

@@ -3,36 +3,40 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/ui';
 import { DeviceControls } from '../controls';
 import { PresetsPanel } from '../presets/PresetsPanel';
+import { LockNotice } from '../steering/LockNotice';
+import { SpeedSlider } from '../steering/SpeedSlider';
 import type { LiveView } from '../useLiveView';
-import { SteeringCard } from './SteeringCard';
+import { PadAndZoom } from './PadAndZoom';
 
 export function TabletControls({ view }: { view: LiveView }) {
-  const { device, presets, visible, mode } = view;
-  if (!visible.deviceControls) return null;
-
-  const cards = (
-    <>
-      {visible.steering && <SteeringCard view={view} />}
-      <Card style={styles.deviceControls}>
-        <DeviceControls device={device} surface="light" onTalkingChange={view.setIsTalking} />
-      </Card>
-    </>
-  );
-
-  if (mode === 'tabletLandscape' || !visible.panTilt)
-    return <View style={styles.row}>{cards}</View>;
+  const { device, presets, steering, visible, mode } = view;
+  if (!visible.deviceControls && !visible.steering) return null;
 
   return (
-    <View style={[styles.row, styles.fill]}>
-      <View style={[styles.column, styles.fill]}>{cards}</View>
-      <PresetsPanel controls={presets} style={styles.fill} />
-    </View>
+    <>
+      {mode === 'tabletPortrait' && visible.panTilt && (
+        <PresetsPanel controls={presets} style={styles.panel} />
+      )}
+      <Card style={styles.card}>
+        <PadAndZoom view={view} surface="light" />
+        <View style={styles.column}>
+          {visible.steering && <SpeedSlider steering={steering} surface="light" />}
+          <DeviceControls device={device} surface="light" onTalkingChange={view.setIsTalking} />
+        </View>
+        {visible.steering && steering.lock && <LockNotice lock={steering.lock} surface="light" />}
+      </Card>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.md },
-  column: { flexDirection: 'column-reverse', gap: spacing.md },
-  fill: { flex: 1 },
-  deviceControls: { flex: 1, justifyContent: 'center' },
+  panel: { flex: 1, marginTop: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xl,
+    marginTop: spacing.md,
+    padding: spacing.xxl,
+  },
+  column: { flex: 1, gap: spacing.xxl, paddingLeft: spacing.xl },
 });

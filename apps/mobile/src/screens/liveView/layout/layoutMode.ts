@@ -6,8 +6,8 @@ export type LayoutMode = 'phone' | 'overlay' | 'tabletLandscape' | 'tabletPortra
 const MIN_PAD_SIZE = 152;
 const MAX_PAD_SIZE = 216;
 /** The gutters and the two columns of buttons beside the pad. */
-const RESERVED_WIDTH = 176;
-const PAD_HEIGHT_RATIO = 0.255;
+const RESERVED_WIDTH = 190;
+const PAD_HEIGHT_RATIO = 0.24;
 const OVERLAY_PAD_SIZE_RATIO = 0.43;
 
 export function getLayoutMode(
@@ -27,10 +27,6 @@ export function getPadSize(
   const availableSize =
     mode === 'overlay'
       ? Math.min(width, height) * OVERLAY_PAD_SIZE_RATIO
-      : Math.min(getColumnWidth(mode, width) - RESERVED_WIDTH, height * PAD_HEIGHT_RATIO);
+      : Math.min(width - RESERVED_WIDTH, height * PAD_HEIGHT_RATIO);
   return Math.round(Math.min(Math.max(availableSize, MIN_PAD_SIZE), MAX_PAD_SIZE));
-}
-
-function getColumnWidth(mode: LayoutMode, windowWidth: number): number {
-  return mode === 'phone' ? windowWidth : windowWidth / 2;
 }

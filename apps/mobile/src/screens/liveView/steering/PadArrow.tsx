@@ -1,5 +1,5 @@
 import { sizes } from '@tiltwatch/design-tokens';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -30,7 +30,7 @@ export function PadArrow({ direction, padSize, surface, axes, disabled, onNudge 
   const index = PAD_DIRECTIONS.indexOf(direction);
   const angleDeg = index * DIRECTION_STEP_DEG;
   const isDiagonal = index % 2 === 1;
-  const iconSize = isDiagonal ? sizes.iconSmall : sizes.iconLarge;
+  const iconSize = isDiagonal ? sizes.iconSmall : sizes.icon;
   const center = getAxesAtAngle(angleDeg, FULL_SPEED_RATIO);
   const position = {
     left: (padSize * (1 + center.pan) - sizes.touchTarget) / 2,
@@ -48,9 +48,9 @@ export function PadArrow({ direction, padSize, surface, axes, disabled, onNudge 
       style={[styles.arrow, position]}
     >
       <View aria-hidden style={{ transform: [{ rotate: `${angleDeg}deg` }] }}>
-        <ChevronUp size={iconSize} color={icon} />
+        <ArrowUp size={iconSize} color={icon} strokeWidth={isDiagonal ? 1.75 : 2.5} />
         <Animated.View style={[StyleSheet.absoluteFill, activeStyle]}>
-          <ChevronUp size={iconSize} color={active} strokeWidth={3.5} />
+          <ArrowUp size={iconSize} color={active} strokeWidth={3.5} />
         </Animated.View>
       </View>
     </Touchable>

@@ -1,5 +1,5 @@
 import { colors, elevation, radius, sizes } from '@tiltwatch/design-tokens';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -40,7 +40,7 @@ export function PadThumb({ size, offset, axes, disabled, onGoHome }: PadThumbPro
         aria-hidden
         style={[StyleSheet.absoluteFill, styles.circle, styles.arrow, arrowStyle]}
       >
-        <ChevronUp size={sizes.iconLarge} color={colors.textInverse} strokeWidth={2.5} />
+        <ArrowUp size={sizes.iconLarge} color={colors.textInverse} strokeWidth={2.5} />
       </Animated.View>
     </Animated.View>
   );

@@ -1,4 +1,5 @@
 import { durationsMs } from '@tiltwatch/design-tokens';
+import { useEffect } from 'react';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
@@ -33,6 +34,10 @@ export function usePadTouch(options: PadTouchOptions) {
   const thumbOffset = useSharedValue({ x: 0, y: 0 });
   /** Null once the finger has been outside the centre. */
   const centerPressedAtMs = useSharedValue<number | null>(null);
+
+  useEffect(() => {
+    if (disabled) axes.set(RESTING_AXES);
+  }, [disabled, axes]);
 
   /** Returns whether the axes changed. */
   function followFinger(point: Point): boolean {

@@ -1,0 +1,75 @@
+import { expect, expectAccessible, test } from './support';
+import { getPad, holdZoom, openLiveView } from './support/liveView';
+import { expectDirection } from './support/steering';
+
+test('acceptance check 3: a device without ptz has no pad or presets drawer', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const { camera } = await server.addCamera({
+    name: 'Gate',
+    users: [operator],
+    features: { ptz: false },
+  });
+  await phone.launchSignedIn(operator);
+  await openLiveView(phone, 'Gate');
+
+  await expect(getPad(phone)).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Presets' })).toBeHidden();
+  await expect(page.getByRole('switch', { name: 'Tour' })).toBeHidden();
+
+  await test.step('its zoom still works', async () => {
+    await holdZoom(phone, 'in');
+    await expectDirection(camera, { zoom: 1 });
+  });
+});
+
+test('every layout shows the picture and all steering without scrolling', async ({
+  server,
+  manager,
+  phone,
+  page,
+}) => {
+  const { camera } = await server.addCamera({ name: 'Gate', users: [manager] });
+  const initialPosition = camera.getPosition();
+  await phone.launchSignedIn(manager);
+  await openLiveView(phone, 'Gate');
+  const picture = page.getByRole('img', { name: /^Live picture/ });
+  const pictureElement = (await picture.elementHandle())!;
+  const zoomOut = page.getByRole('button', { name: 'Zoom out' });
+  const speed = page.getByRole('slider', { name: 'Speed' });
+
+  for (const viewportName of ['small', 'landscape', 'tablet'] as const) {
+    await phone.setViewport(viewportName);
+    for (const element of [picture, getPad(phone), zoomOut, speed])
+      await expect(element).toBeInViewport({ ratio: 0.99 });
+    await expectAccessible(page);
+  }
+
+  await expect(page.getByRole('region', { name: 'Presets' })).toBeVisible();
+  expect(await pictureElement.isVisible(), 'the picture was never remounted').toBe(true);
+  expect(camera.getPosition(), 'watching never moves the camera').toEqual(initialPosition);
+});
+
+test('full screen forces landscape, and Back leaves it before the screen', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  await server.addCamera({ name: 'Gate', users: [operator] });
+  await phone.launchSignedIn(operator);
+  await openLiveView(phone, 'Gate');
+  const expectPhoneState = (state: Record<string, boolean>) =>
+    expect.poll(() => phone.getState()).toMatchObject(state);
+
+  await page.getByRole('button', { name: 'Full screen' }).tap();
+  await expectPhoneState({ landscapeLocked: true, keepAwake: true });
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await expectPhoneState({ landscapeLocked: false, keepAwake: true });
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await expectPhoneState({ landscapeLocked: false, keepAwake: false });
+  await expect(getPad(phone)).toBeHidden();
+});
