@@ -30,7 +30,7 @@ export function PanelIllustration({ subject }: PanelIllustrationProps) {
   return (
     <View aria-hidden>
       <Svg width={height * ASPECT_RATIO} height={height} viewBox="-110 -118 220 190">
-        <Circle cy={-30} r={86} fill={colors.primaryOnStage} opacity={0.35} />
+        <Circle cy={-37} r={80} fill={colors.primaryOnStage} opacity={0.35} />
         <Ground size={124} />
         <Plane facing="top" origin={[-42, -26, 0]}>
           <Rect width={98} height={16} rx={8} fill={colors.primary} opacity={0.12} />

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { radius, sizes, spacing } from '@tiltwatch/design-tokens';
+import { sizes, spacing } from '@tiltwatch/design-tokens';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -27,12 +27,17 @@ export function SelectionBar({ selection, onDelete }: SelectionBarProps) {
   const { t } = useTranslation(['listStates', 'ui']);
   const isOffline = useIsOffline();
   const selectedCount = selection.selectedIds.size;
+  const { height } = useTabBarLayout();
   // The footer's padding reserves room for the tab bar, whose position this bar takes.
-  const marginBottom = -(useTabBarLayout().height + spacing.lg);
+  const positionStyle = {
+    minHeight: height,
+    marginTop: spacing.lg,
+    marginBottom: -(height + spacing.lg),
+  };
   useFocusEffect(registerVisibleBar);
 
   return (
-    <Card role="toolbar" style={[styles.bar, { marginBottom }]}>
+    <Card role="toolbar" style={[styles.bar, positionStyle]}>
       <Button
         label={t('ui:cancel')}
         variant="secondary"
@@ -57,12 +62,13 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'stretch',
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.tabBarWidth,
     gap: spacing.sm,
     padding: spacing.xs,
-    borderRadius: radius.sheet,
+    borderRadius: sizes.control / 2 + spacing.xs,
   },
   button: { flexGrow: 1 },
 });

@@ -1,11 +1,11 @@
 import { isBatteryLow, type Device } from '@tiltwatch/contracts';
-import { colors, spacing } from '@tiltwatch/design-tokens';
+import { colors, opacity, spacing } from '@tiltwatch/design-tokens';
 import Route from 'lucide-react-native/icons/route';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { BatteryIndicator, ConnectionStatus, SignalIndicator } from '../../components/device';
-import { AppText, Card, Pill, SelectionMark, Touchable } from '../../components/ui';
+import { AppText, Card, Pill, SelectionMark } from '../../components/ui';
 import { DeviceThumbnail } from './DeviceThumbnail';
 
 interface DeviceCardProps {
@@ -28,12 +28,13 @@ export const DeviceCard = memo(function DeviceCard({
   const isSelectable = selected !== undefined;
 
   return (
-    <Touchable
+    <Pressable
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={selected}
       onPress={() => onPress(device)}
       onLongPress={onLongPress && (() => onLongPress(device))}
-      style={{ width }}
+      // In multi-select, the selection mark is the feedback for a press.
+      style={({ pressed }) => [{ width }, pressed && !isSelectable && styles.pressed]}
     >
       <Card padded={false} style={[styles.card, selected && styles.selected]}>
         <View style={styles.details}>
@@ -59,13 +60,14 @@ export const DeviceCard = memo(function DeviceCard({
           </View>
         )}
       </Card>
-    </Touchable>
+    </Pressable>
   );
 });
 
 const styles = StyleSheet.create({
   // Reversed, so that a screen reader reads the name before the thumbnail's text.
   card: { flexGrow: 1, flexDirection: 'column-reverse' },
+  pressed: { opacity: opacity.pressed },
   selected: { outlineWidth: 3, outlineStyle: 'solid', outlineColor: colors.primary },
   details: {
     flexGrow: 1,

@@ -75,7 +75,7 @@ export function DevicesHeader({ devices, selection, checkedAtMs }: DevicesHeader
         selectedCount: selection.selectedIds.size,
         deviceCount: devices.length,
       });
-    if (checkedAtMs === 0) return t('notChecked');
+    if (checkedAtMs === 0) return t('subtitle');
     return t('checkedAt', { time: formatTime(checkedAtMs, { withSeconds: true }) });
   }
 

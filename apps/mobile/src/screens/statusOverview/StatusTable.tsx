@@ -65,7 +65,8 @@ export function StatusTable({ devices, refreshControl }: StatusTableProps) {
           data={devices}
           renderItem={({ item }) => <StatusRow device={item} columns={columns} />}
           ItemSeparatorComponent={Divider}
-          maxToRenderPerBatch={4}
+          maxToRenderPerBatch={2}
+          updateCellsBatchingPeriod={16}
           windowSize={5}
           refreshControl={refreshControl}
         />
