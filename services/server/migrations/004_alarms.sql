@@ -4,7 +4,7 @@ CREATE SEQUENCE notification_seq;
 CREATE TABLE alarms (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   device_id uuid NOT NULL REFERENCES devices ON DELETE CASCADE,
-  type text NOT NULL CHECK (type IN ('motion', 'sensor')),
+  type text COLLATE "C" NOT NULL CHECK (type IN ('motion', 'sensor')),
   -- Millisecond precision, so that a page cursor holds the exact value.
   occurred_at timestamptz(3) NOT NULL,
   -- True while frames are still being taken.
@@ -12,6 +12,8 @@ CREATE TABLE alarms (
   -- NULL for an alarm that notifies nobody: motion outside working hours.
   notification_seq bigint
 );
+CREATE INDEX alarms_time_idx ON alarms (occurred_at, id);
+CREATE INDEX alarms_type_time_idx ON alarms (type, occurred_at, id);
 CREATE INDEX alarms_list_idx ON alarms (device_id, type, occurred_at, id);
 CREATE INDEX alarms_notification_idx ON alarms (device_id, type, notification_seq)
   WHERE notification_seq IS NOT NULL;

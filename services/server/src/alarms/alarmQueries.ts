@@ -1,6 +1,5 @@
 import type { AlarmType } from '@tiltwatch/contracts';
 import type { Queryable } from '../database/database';
-import type { PageKey } from '../http/pageCursor';
 
 export interface NewAlarm {
   id: string;
@@ -15,14 +14,6 @@ export interface AlarmRecord extends Omit<NewAlarm, 'shouldNotify'> {
   deviceName: string;
   frames: { photoId: string; takenAt: string }[];
   read: boolean;
-}
-
-interface AlarmFilter {
-  userId: string;
-  deviceId: string | undefined;
-  types: readonly AlarmType[];
-  before: PageKey | null;
-  limit: number;
 }
 
 /** $1 is the user whose `read` flag it returns. */
@@ -61,37 +52,6 @@ export function findVisibleAlarm(
     `SELECT ${ALARM_COLUMNS} FROM alarms JOIN device_assignments USING (device_id)
      WHERE user_id = $1 AND id = $2 AND occurred_at >= history_from`,
     [userId, alarmId],
-  );
-}
-
-// A series is the alarms of one device and type: one contiguous range of alarms_list_idx.
-const SELECT_NEWEST_KEYS_OF_SERIES = `
-  SELECT occurred_at, id FROM alarms
-  WHERE device_id = series.device_id AND type = series.type AND occurred_at >= series.history_from
-    AND ($4::timestamptz IS NULL OR (occurred_at, id) < ($4, $5::uuid))
-  ORDER BY occurred_at DESC, id DESC`;
-
-/**
- * Returns alarms newest first. Only the `limit` series with the newest alarms can be on the page,
- * so the cost depends on the user's device count and `limit`, and not on the number of alarms.
- */
-export function listVisibleAlarms(
-  database: Queryable,
-  { userId, deviceId, types, before, limit }: AlarmFilter,
-): Promise<AlarmRecord[]> {
-  return database.queryRows<AlarmRecord>(
-    `WITH visible_series AS (
-       SELECT device_id, history_from, type FROM device_assignments, unnest($3::text[]) AS type
-       WHERE user_id = $1 AND ($2::uuid IS NULL OR device_id = $2)
-     ), page_series AS (
-       SELECT series.* FROM visible_series series, LATERAL (${SELECT_NEWEST_KEYS_OF_SERIES} LIMIT 1) newest
-       ORDER BY occurred_at DESC, id DESC LIMIT $6
-     ), page_keys AS (
-       SELECT id FROM page_series series, LATERAL (${SELECT_NEWEST_KEYS_OF_SERIES} LIMIT $6) newest
-       ORDER BY occurred_at DESC, id DESC LIMIT $6
-     )
-     SELECT ${ALARM_COLUMNS} FROM page_keys JOIN alarms USING (id) ORDER BY occurred_at DESC, id DESC`,
-    [userId, deviceId, types, before?.at, before?.id, limit],
   );
 }
 

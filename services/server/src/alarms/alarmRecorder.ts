@@ -7,7 +7,7 @@ import { notifyRegisteredSessions } from './alarmPublisher';
 import { insertAlarm, type NewAlarm } from './alarmQueries';
 import { convertToAlarm } from './convertToAlarm';
 import { createFrameRecorder } from './frameRecorder';
-import { retryWhileUnavailable } from './retryWhileUnavailable';
+import { retryTransientErrors } from './retryTransientErrors';
 
 export function createAlarmRecorder(services: CoreServices) {
   const { clock, database, events } = services;
@@ -16,12 +16,12 @@ export function createAlarmRecorder(services: CoreServices) {
   const runExclusively = pLimit(1);
 
   async function storeAndPublish(newAlarm: NewAlarm, deviceName: string): Promise<void> {
-    await retryWhileUnavailable(services, () => insertAlarm(database, newAlarm));
+    await retryTransientErrors(services, () => insertAlarm(database, newAlarm));
     const { shouldNotify, ...fields } = newAlarm;
     const alarm = convertToAlarm({ ...fields, deviceName, frames: [], read: false });
     events.emit('feed.publish', { deviceId: alarm.deviceId }, { type: 'alarm.created', alarm });
     if (shouldNotify)
-      await retryWhileUnavailable(services, () => notifyRegisteredSessions(services, alarm));
+      await retryTransientErrors(services, () => notifyRegisteredSessions(services, alarm));
   }
 
   /** Resolves once the alarm and its frames are stored. */

@@ -1,10 +1,11 @@
-import { alarmTypeSchema, endpoints } from '@tiltwatch/contracts';
+import { endpoints } from '@tiltwatch/contracts';
 import { ApiError } from '../http/apiError';
 import { buildPage, decodeCursor } from '../http/pageCursor';
 import { finishPhotoDeletion } from '../media/photoStore';
 import type { ServerContext } from '../serverContext';
-import { deleteAlarm, findVisibleAlarm, listVisibleAlarms, type AlarmRecord } from './alarmQueries';
+import { deleteAlarm, findVisibleAlarm, type AlarmRecord } from './alarmQueries';
 import { convertToAlarm } from './convertToAlarm';
+import { listVisibleAlarms } from './listQueries';
 import { countUnreadAlarms, insertAlarmRead } from './readQueries';
 
 export function addAlarmRoutes(context: ServerContext): void {
@@ -21,7 +22,7 @@ export function addAlarmRoutes(context: ServerContext): void {
     const records = await listVisibleAlarms(database, {
       userId: session.userId,
       deviceId: query.deviceId,
-      types: query.type ? [query.type] : alarmTypeSchema.options,
+      type: query.type,
       before: decodeCursor(query.cursor),
       limit: query.limit + 1,
     });

@@ -7,7 +7,7 @@ import { sleep } from '../runtime/clock';
 import type { CoreServices } from '../serverContext';
 import { publishAlarmUpdate } from './alarmPublisher';
 import { finishCapture } from './alarmQueries';
-import { retryWhileUnavailable } from './retryWhileUnavailable';
+import { retryTransientErrors } from './retryTransientErrors';
 
 const FRAME_COUNT = 5;
 const FRAME_INTERVAL_MS = 1000;
@@ -41,7 +41,7 @@ export function createFrameRecorder(services: CoreServices) {
   /** Never rejects: an alarm stands without its frames, also when the disk is full. */
   async function saveFrame(camera: Camera, alarmId: string, frame: Frame): Promise<void> {
     try {
-      await retryWhileUnavailable(services, () =>
+      await retryTransientErrors(services, () =>
         savePhoto(services, { deviceId: camera.id, alarmId, ...frame }),
       );
       await publishAlarmUpdate(services, alarmId);
@@ -74,7 +74,7 @@ export function createFrameRecorder(services: CoreServices) {
     }
 
     await enqueueWrite(() =>
-      retryWhileUnavailable(services, async () => {
+      retryTransientErrors(services, async () => {
         await finishCapture(database, alarmId);
         await publishAlarmUpdate(services, alarmId);
       }),

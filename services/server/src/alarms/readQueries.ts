@@ -1,4 +1,4 @@
-import { MAX_UNREAD_ALARM_COUNT } from '@tiltwatch/contracts';
+import { alarmTypeSchema, MAX_UNREAD_ALARM_COUNT } from '@tiltwatch/contracts';
 import type { Queryable } from '../database/database';
 
 /** The lock makes a concurrent deletion of the alarm a no-op instead of a foreign key violation. */
@@ -22,12 +22,16 @@ export async function countUnreadAlarms(database: Queryable, userId: string): Pr
        SELECT count(*) AS read_count FROM device_assignments JOIN alarm_reads USING (user_id, device_id)
        WHERE user_id = $1 AND occurred_at >= history_from
      ), visible_alarms AS (
-       SELECT FROM device_assignments JOIN alarms USING (device_id)
-       WHERE user_id = $1 AND occurred_at >= history_from
-       LIMIT (SELECT read_count + $2 FROM reads)
+       -- The inner LIMIT prevents a scan of the whole table, which quiet devices would not end early.
+       SELECT FROM device_assignments assignment, unnest($3::text[]) AS alarm_type, LATERAL (
+         SELECT FROM alarms
+         WHERE device_id = assignment.device_id AND type = alarm_type AND occurred_at >= history_from
+         ORDER BY occurred_at LIMIT (SELECT read_count + $2 FROM reads)
+       ) series
+       WHERE user_id = $1 LIMIT (SELECT read_count + $2 FROM reads)
      )
      SELECT (count(*) - (SELECT read_count FROM reads))::integer AS "unreadCount" FROM visible_alarms`,
-    [userId, MAX_UNREAD_ALARM_COUNT],
+    [userId, MAX_UNREAD_ALARM_COUNT, alarmTypeSchema.options],
   );
   return row?.unreadCount ?? 0;
 }

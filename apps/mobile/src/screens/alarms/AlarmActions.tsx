@@ -9,10 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PhotoPermissionSheet, useImageDownload } from '../../components/imageDownload';
 import { Button, ConfirmSheet, Row, Section, showToast, Spinner } from '../../components/ui';
+import { useDevice } from '../../hooks/useDevices';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useAppNavigation } from '../../navigation/routes';
 import { removeCachedAlarm } from '../../services/alarms/alarmCache';
 import { callApi } from '../../services/api';
+import { prefetchStream } from '../../services/live/streamRequests';
 import { describeError } from '../../services/requestError';
 
 interface AlarmActionsProps {
@@ -28,6 +30,7 @@ export function AlarmActions({
   const { t } = useTranslation('alarms');
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
+  const device = useDevice(deviceId);
   const download = useImageDownload();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -41,6 +44,11 @@ export function AlarmActions({
     },
   });
 
+  function openLiveView(): void {
+    if (device) prefetchStream(device);
+    navigation.navigate('LiveView', { deviceId });
+  }
+
   function openConfirmation(): void {
     deletion.reset();
     setIsConfirming(true);
@@ -48,11 +56,7 @@ export function AlarmActions({
 
   return (
     <View style={styles.actions}>
-      <Button
-        icon={Video}
-        label={t('detail.liveView')}
-        onPress={() => navigation.navigate('LiveView', { deviceId })}
-      />
+      <Button icon={Video} label={t('detail.liveView')} onPress={openLiveView} />
       <Section>
         {frame && (
           <Row

@@ -8,7 +8,7 @@ import { Chip, OptionSheet, SegmentedControl, type Option } from '../../componen
 import { useDeviceListQuery } from '../../hooks/useDevices';
 import type { AlarmFilter } from '../../services/alarms/alarmPages';
 
-const TYPE_CONTROL_WIDTH = 216;
+const TYPE_CONTROL_MIN_WIDTH = 192;
 
 interface AlarmFiltersProps {
   filter: AlarmFilter;
@@ -65,5 +65,5 @@ export function AlarmFilters({ filter, onChange }: AlarmFiltersProps) {
 
 const styles = StyleSheet.create({
   filters: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  typeControl: { flexGrow: 1, flexBasis: TYPE_CONTROL_WIDTH },
+  typeControl: { flexGrow: 1, flexShrink: 1, minWidth: TYPE_CONTROL_MIN_WIDTH },
 });

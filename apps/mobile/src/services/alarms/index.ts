@@ -4,7 +4,7 @@ import { startAlarmSync } from './alarmCache';
 import { startAlarmNotifications } from './alarmNotifications';
 import { startBackgroundMonitoring } from './backgroundMonitoring';
 import { startInterruptionWarnings } from './interruptionWarnings';
-import { startPermissionMonitor } from './notificationPermission';
+import { schedulePermissionRequest } from './notificationPermission';
 import { startPushRegistration } from './notificationPreferences';
 
 export function startAlarmServices(session: Session): () => void {
@@ -13,7 +13,7 @@ export function startAlarmServices(session: Session): () => void {
     startPushRegistration(session),
     startAlarmSync(),
     startAlarmNotifications(session),
-    startPermissionMonitor(session),
+    schedulePermissionRequest(session),
     ...(backgroundService ? [startBackgroundMonitoring(backgroundService)] : []),
     startInterruptionWarnings(),
   ];
