@@ -4,8 +4,11 @@ import type { PlayVideo, VideoListener } from './videoSource';
 
 const CONNECTING_POLL_INTERVAL_MS = 50;
 const PLAYING_POLL_INTERVAL_MS = 400;
-/** The first frame may be reported before the view has drawn it. */
-const MIN_VISIBLE_FRAME_COUNT = 2;
+/**
+ * The first frame may be reported before the view has drawn it. MediaMTX also forwards the I- and
+ * P-frames that precede the first B-frame, at which it ends the session.
+ */
+const MIN_VISIBLE_FRAME_COUNT = 4;
 
 /** The offer needs no ICE candidates: MediaMTX learns the address from the connectivity checks. */
 async function negotiateSession(connection: PeerConnection, url: string, signal: AbortSignal) {
