@@ -9,13 +9,19 @@ import type { StreamRegistry } from './streamRegistry';
 import { startSyncLoop } from './syncLoop';
 
 // MediaMTX reloads its whole configuration for each write, one write at a time.
-const MAX_CONCURRENT_UPDATES = 8;
+const MAX_CONCURRENT_UPDATES = 4;
 
 const pathSchema = z.object({ confName: z.string() });
 
 async function listConfiguredNames(client: MediaMtxClient): Promise<Set<string>> {
   const paths = await client.listItems('/v3/paths/list', pathSchema);
   return new Set(paths.map((path) => path.confName).filter(getPathDeviceId));
+}
+
+/** MediaMTX takes about half a minute to accept 500 paths, which recording should not wait for. */
+function sortRecordedFirst(paths: Iterable<CameraPath>): CameraPath[] {
+  const getRank = ({ camera }: CameraPath) => (camera.record.recordingEnabled ? 0 : 1);
+  return [...paths].sort((a, b) => getRank(a) - getRank(b));
 }
 
 /** The values whose change should reach MediaMTX at once. */
@@ -47,7 +53,7 @@ export function startPathSync(
       configuredNames.delete(name);
     }
     for (const [name, path] of pathsByName) if (!configuredNames.has(name)) path.markMissing();
-    await limit.map(pathsByName.values(), (path) => path.applySettings());
+    await limit.map(sortRecordedFirst(pathsByName.values()), (path) => path.applySettings());
   });
 
   events.on('storage.changed', ({ lowSpace }) => {
