@@ -1,12 +1,12 @@
 import { mkdir } from 'node:fs/promises';
 import { endpoints } from '@tiltwatch/contracts';
+import { getRecordingsDirectory } from '../live/pathDefaults';
 import type { ServerContext } from '../serverContext';
 import { deleteQueuedImages } from './imageFiles';
 import { addPhotoRoutes } from './photoRoutes';
 import { openClipCache } from './recordings/clipCache';
 import { addRecordingRoutes } from './recordings/recordingRoutes';
 import { sdCardSource } from './recordings/sdCardSource';
-import { getRecordingsDirectory } from './recordings/segmentFiles';
 import { createServerSource } from './recordings/serverSource';
 import { startRetention } from './retention';
 import { startStorageMonitor } from './storageMonitor';
@@ -17,7 +17,7 @@ const FILE_CLEANUP_INTERVAL_MS = 60_000;
 
 export async function startMedia(context: ServerContext): Promise<void> {
   const { cameras, routes, settings, tasks } = context;
-  const recordingsDirectory = getRecordingsDirectory(settings);
+  const recordingsDirectory = getRecordingsDirectory(settings.dataDirectory);
   await mkdir(recordingsDirectory, { recursive: true, mode: 0o700 });
 
   const storage = await startStorageMonitor(context, [settings.dataDirectory, recordingsDirectory]);

@@ -37,32 +37,40 @@ export function findVisiblePhoto(
   );
 }
 
-const SELECT_NEWEST_KEYS_OF_ASSIGNMENT = `
-  SELECT taken_at, id FROM photos
-  WHERE device_id = assignment.device_id AND taken_at >= assignment.history_from
-    AND ($3::timestamptz IS NULL OR (taken_at, id) < ($3, $4::uuid))
-  ORDER BY taken_at DESC, id DESC`;
+const SELECT_ASSIGNMENT_KEYS = `SELECT taken_at, id FROM photos
+  WHERE device_id = assignment.device_id AND taken_at >= assignment.visible_from
+    AND ($3::timestamptz IS NULL OR (taken_at, id) < ($3, $4::uuid))`;
+const NEWEST_FIRST = 'ORDER BY taken_at DESC, id DESC';
 
 /**
- * Returns photos newest first. Only the `limit` devices with the newest photos can be on the page,
- * so it reads at most `limit` index entries of each, however many photos other devices have.
+ * Returns photos newest first, at a cost that does not grow with the table. Only the `limit` devices
+ * with the newest photos can be on the page. If there are that many, their newest photos already
+ * fill it, so the oldest of those bounds the scan.
  */
 export function listVisiblePhotos(
   database: Queryable,
   { userId, deviceId, before, limit }: PhotoFilter,
 ): Promise<PhotoRecord[]> {
   return database.queryRows<PhotoRecord>(
-    `WITH page_assignments AS (
-       SELECT device_id, history_from
-       FROM device_assignments assignment, LATERAL (${SELECT_NEWEST_KEYS_OF_ASSIGNMENT} LIMIT 1) newest
+    `WITH assignments AS (
+       SELECT device_id, history_from AS visible_from FROM device_assignments
        WHERE user_id = $1 AND ($2::uuid IS NULL OR device_id = $2)
-       ORDER BY taken_at DESC, id DESC LIMIT $5
+     ), newest_photos AS (
+       SELECT device_id, visible_from, taken_at
+       FROM assignments assignment, LATERAL (${SELECT_ASSIGNMENT_KEYS} ${NEWEST_FIRST} LIMIT 1) keys
+       ${NEWEST_FIRST} LIMIT $5
+     ), bounded_assignments AS (
+       SELECT device_id, greatest(
+         visible_from, (SELECT min(taken_at) FROM newest_photos HAVING count(*) = $5)
+       ) AS visible_from
+       FROM newest_photos
      ), page_keys AS (
        SELECT id
-       FROM page_assignments assignment, LATERAL (${SELECT_NEWEST_KEYS_OF_ASSIGNMENT} LIMIT $5) newest
-       ORDER BY taken_at DESC, id DESC LIMIT $5
+       FROM bounded_assignments assignment,
+         LATERAL (${SELECT_ASSIGNMENT_KEYS} ${NEWEST_FIRST} LIMIT $5) keys
+       ${NEWEST_FIRST} LIMIT $5
      )
-     SELECT ${PHOTO_COLUMNS} FROM page_keys JOIN photos USING (id) ORDER BY taken_at DESC, id DESC`,
+     SELECT ${PHOTO_COLUMNS} FROM page_keys JOIN photos USING (id) ${NEWEST_FIRST}`,
     [userId, deviceId, before?.at, before?.id, limit],
   );
 }

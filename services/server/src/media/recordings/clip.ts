@@ -21,7 +21,7 @@ export interface Clip extends ClipKey {
 
 export interface SourceClip extends Clip {
   /** The source's own name for the clip. It never comes from a request, nor goes into a reply. */
-  fileName: string;
+  sourceKey: string;
 }
 
 export interface ClipSource {

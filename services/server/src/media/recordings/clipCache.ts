@@ -48,8 +48,8 @@ export async function openClipCache(context: ServerContext, sources: ClipSources
     /** Asks the source only if there is no copy, so that seeking never waits for a camera. */
     getClipPath(camera: Camera, clip: Clip): Promise<string> {
       return files.getFilePath(formatClipName(clip), async (signal) => {
-        const { fileName } = await requireSourceClip(camera, clip);
-        return sources[clip.sourceName].openClip(camera, { ...clip, fileName }, signal);
+        const { sourceKey } = await requireSourceClip(camera, clip);
+        return sources[clip.sourceName].openClip(camera, { ...clip, sourceKey }, signal);
       });
     },
   };

@@ -19,12 +19,12 @@ export const sdCardSource: ClipSource = {
       sourceName: 'sd',
       startMs: startAt.getTime(),
       durationSec: Math.round(durationSec),
-      fileName,
+      sourceKey: fileName,
     }));
   },
 
-  openClip(camera, { fileName }, signal) {
+  openClip(camera, { sourceKey }, signal) {
     camera.markUsed();
-    return requireSdCard(camera).downloadClip(fileName, signal);
+    return requireSdCard(camera).downloadClip(sourceKey, signal);
   },
 };

@@ -2,6 +2,7 @@ import { readdir, rm, rmdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { millisecondsInDay } from 'date-fns/constants';
 import { getPathName } from '../../live/mediaMtxClient';
+import { getRecordingsDirectory } from '../../live/pathDefaults';
 import type { Settings } from '../../runtime/settings';
 import { ignoreMissingFile } from '../fileErrors';
 import type { TimeRange } from '../localDay';
@@ -13,18 +14,16 @@ const SEGMENT_NAME_PATTERN = /^(\d{10})-(\d{6})\.mp4$/;
 interface SegmentFile {
   filePath: string;
   startMs: number;
+  /** RFC 3339 with microseconds, by which MediaMTX finds the segment. */
+  exactStartAt: string;
 }
 
-export interface Segment extends SegmentFile {
+interface Segment extends SegmentFile {
   durationMs: number;
 }
 
-export function getRecordingsDirectory({ dataDirectory }: Settings): string {
-  return path.join(dataDirectory, 'recordings');
-}
-
 function getDeviceDirectory(settings: Settings, deviceId: string): string {
-  return path.join(getRecordingsDirectory(settings), getPathName(deviceId));
+  return path.join(getRecordingsDirectory(settings.dataDirectory), getPathName(deviceId));
 }
 
 async function listFileNames(directory: string): Promise<string[]> {
@@ -48,6 +47,18 @@ async function listDayDirectories(
     .map((date) => path.join(deviceDirectory, date));
 }
 
+function parseSegmentName(directory: string, fileName: string): SegmentFile | null {
+  const match = SEGMENT_NAME_PATTERN.exec(fileName);
+  if (!match) return null;
+  const [, epochSeconds, microseconds] = match;
+  const startMs = Number(epochSeconds) * 1000 + Math.floor(Number(microseconds) / 1000);
+  return {
+    filePath: path.join(directory, fileName),
+    startMs,
+    exactStartAt: new Date(startMs).toISOString().replace(/\d{3}Z$/, `${microseconds}Z`),
+  };
+}
+
 /** Returns the files that start in the range, oldest first. */
 async function listSegmentFiles(
   deviceDirectory: string,
@@ -57,12 +68,8 @@ async function listSegmentFiles(
   const files: SegmentFile[] = [];
   for (const directory of await listDayDirectories(deviceDirectory, fromMs, toMs)) {
     for (const fileName of await listFileNames(directory)) {
-      const match = SEGMENT_NAME_PATTERN.exec(fileName);
-      if (!match) continue;
-      // Rounded up: asked for an earlier time, MediaMTX would open the previous segment instead.
-      const startMs = Number(match[1]) * 1000 + Math.ceil(Number(match[2]) / 1000);
-      if (startMs >= fromMs && startMs < toMs)
-        files.push({ filePath: path.join(directory, fileName), startMs });
+      const file = parseSegmentName(directory, fileName);
+      if (file && file.startMs >= fromMs && file.startMs < toMs) files.push(file);
     }
   }
   return files.sort((first, second) => first.startMs - second.startMs);

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { ApiError } from '../../http/apiError';
 import { createMediaMtxClient, getPathName } from '../../live/mediaMtxClient';
 import type { Settings } from '../../runtime/settings';
@@ -14,22 +13,22 @@ export function createServerSource(settings: Settings): ClipSource {
   return {
     async listClips(camera, range, limit) {
       const segments = await listSegments(settings, camera.id, range, limit);
-      return segments.map(({ filePath, startMs, durationMs }) => ({
+      return segments.map(({ exactStartAt, startMs, durationMs }) => ({
         deviceId: camera.id,
         sourceName: 'server',
         startMs,
         durationSec: Math.ceil(durationMs / 1000),
-        fileName: path.basename(filePath),
+        sourceKey: exactStartAt,
       }));
     },
 
     // A segment is fragmented MP4, in which players cannot seek. MediaMTX repackages it.
-    async openClip(camera, { startMs, durationSec }, signal) {
+    async openClip(camera, { sourceKey, durationSec }, signal) {
       if (!client)
         throw new ApiError('video_unavailable', 'Playback needs the MEDIAMTX_ settings.');
       const query = new URLSearchParams({
         path: getPathName(camera.id),
-        start: new Date(startMs).toISOString(),
+        start: sourceKey,
         duration: String(durationSec),
         format: 'mp4',
       });

@@ -1,13 +1,11 @@
 import type { Photo } from '@tiltwatch/contracts';
 import { radius, spacing } from '@tiltwatch/design-tokens';
-import Images from 'lucide-react-native/icons/images';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
-import { ListPlaceholder, type ListState } from '../../../components/listState';
 import type { Selection } from '../../../components/selection';
 import { Skeleton, SkeletonGroup, useContentStyle } from '../../../components/ui';
+import { useGridLayout } from '../../../hooks/useGridLayout';
 import { useLayout } from '../../../theme/useLayout';
-import { useGridLayout } from '../useGridLayout';
 import { PhotoTile } from './PhotoTile';
 
 const MIN_TILE_SIZES = { phone: 92, tablet: 150 };
@@ -16,44 +14,47 @@ const SKELETON_ROW_COUNT = 3;
 /** Tiles are mounted for this many screen heights, however long the list is. */
 const WINDOW_SIZE = 5;
 
-interface PhotoGridProps extends Pick<
+type ListProps = Pick<
   FlatListProps<Photo>,
-  'onEndReached' | 'onScroll' | 'refreshControl' | 'ListFooterComponent'
-> {
+  'onEndReached' | 'refreshControl' | 'ListEmptyComponent' | 'ListFooterComponent'
+>;
+
+interface PhotoGridProps extends ListProps {
   photos: Photo[];
-  state: ListState;
   selection: Selection;
+  /** The index of the first visible photo. The grid returns to it after a rotation. */
+  scrollIndex: number;
+  onScrollIndexChange: (scrollIndex: number) => void;
 }
 
-export function PhotoGrid({ photos, state, selection, ...listProps }: PhotoGridProps) {
-  const { t } = useTranslation('media');
+function useTileLayout() {
   const { isTablet } = useLayout();
-  const { columnCount, cellWidth: tileSize } = useGridLayout(
-    MIN_TILE_SIZES[isTablet ? 'tablet' : 'phone'],
-    TILE_GAP,
-  );
-  const contentStyle = useContentStyle({ hasTabBar: !selection.isActive, fullWidth: true });
-  const rowHeight = tileSize + TILE_GAP;
+  return useGridLayout(MIN_TILE_SIZES[isTablet ? 'tablet' : 'phone'], TILE_GAP);
+}
 
-  const skeleton = (
-    <SkeletonGroup style={styles.skeleton}>
-      {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
-        <Skeleton
-          key={index}
-          width={Math.floor(tileSize)}
-          height={tileSize}
-          borderRadius={radius.tile}
-        />
-      ))}
-    </SkeletonGroup>
-  );
+export function PhotoGrid(props: PhotoGridProps) {
+  const { columnCount } = useTileLayout();
+  // A FlatList cannot change its `numColumns` while it is mounted.
+  return <FixedColumnGrid key={columnCount} {...props} />;
+}
+
+function FixedColumnGrid({
+  photos,
+  selection,
+  scrollIndex,
+  onScrollIndexChange,
+  ...listProps
+}: PhotoGridProps) {
+  const { columnCount, cellWidth: tileSize } = useTileLayout();
+  const contentStyle = useContentStyle({ hasTabBar: !selection.isActive, fullWidth: true });
+  const [initialRowIndex] = useState(Math.floor(scrollIndex / columnCount));
+  const rowHeight = tileSize + TILE_GAP;
 
   return (
     <FlatList
-      key={columnCount}
       {...listProps}
       numColumns={columnCount}
-      data={state.kind === 'content' ? photos : []}
+      data={photos}
       renderItem={({ item }) => (
         <PhotoTile
           photo={item}
@@ -64,23 +65,28 @@ export function PhotoGrid({ photos, state, selection, ...listProps }: PhotoGridP
         />
       )}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+      initialScrollIndex={initialRowIndex}
+      onScroll={({ nativeEvent: { contentOffset } }) =>
+        onScrollIndexChange(Math.max(Math.floor(contentOffset.y / rowHeight), 0) * columnCount)
+      }
       windowSize={WINDOW_SIZE}
       onEndReachedThreshold={1}
       contentContainerStyle={[contentStyle, styles.content]}
       columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
-      ListEmptyComponent={
-        <ListPlaceholder
-          list="photos"
-          state={state}
-          skeleton={skeleton}
-          noItems={{
-            icon: Images,
-            title: t('photos.emptyTitle'),
-            message: t('photos.emptyMessage'),
-          }}
-        />
-      }
     />
+  );
+}
+
+export function PhotoGridSkeleton() {
+  const { columnCount, cellWidth } = useTileLayout();
+  const size = Math.floor(cellWidth);
+
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
+        <Skeleton key={index} width={size} height={size} borderRadius={radius.tile} />
+      ))}
+    </SkeletonGroup>
   );
 }
 

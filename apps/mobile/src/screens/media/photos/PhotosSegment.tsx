@@ -1,21 +1,29 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { spacing } from '@tiltwatch/design-tokens';
+import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ListBanners, useListState, usePullToRefresh } from '../../../components/listState';
+import {
+  ListBanners,
+  ListPlaceholder,
+  useListState,
+  usePullToRefresh,
+} from '../../../components/listState';
 import { SelectionBar, useSelection } from '../../../components/selection';
 import { Spinner, useContentStyle } from '../../../components/ui';
 import { useLayout } from '../../../theme/useLayout';
 import { useIsScreenVisible } from '../useIsScreenVisible';
 import { usePagedItems } from '../usePagedItems';
 import { DeletePhotosSheet } from './DeletePhotosSheet';
-import { PhotoGrid } from './PhotoGrid';
+import { PhotoGrid, PhotoGridSkeleton } from './PhotoGrid';
 import { dropLaterPages, photoListOptions } from './photoList';
 import { useLivePhotoList } from './useLivePhotoList';
 
-const MAX_TOP_OFFSET = 100;
+const MAX_TOP_SCROLL_INDEX = 6;
 
 export function PhotosSegment() {
+  const { t } = useTranslation('media');
   const { gutter } = useLayout();
   const footerStyle = useContentStyle({ hasTabBar: true });
   const query = useInfiniteQuery(photoListOptions);
@@ -23,7 +31,8 @@ export function PhotosSegment() {
   const state = useListState({ query, itemCount: photos.length });
   const selection = useSelection(photos);
   const [isConfirming, setIsConfirming] = useState(false);
-  const [isAtTop, setIsAtTop] = useState(true);
+  const [scrollIndex, setScrollIndex] = useState(0);
+  const isAtTop = scrollIndex <= MAX_TOP_SCROLL_INDEX;
   const isScreenVisible = useIsScreenVisible();
 
   // New photos move every tile, so they wait while the user is further down or selecting.
@@ -40,12 +49,24 @@ export function PhotosSegment() {
         <ListBanners state={state} />
       </View>
       <PhotoGrid
-        photos={photos}
-        state={state}
+        photos={state.kind === 'content' ? photos : []}
         selection={selection}
         refreshControl={refreshControl}
         onEndReached={loadNextPage}
-        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= MAX_TOP_OFFSET)}
+        scrollIndex={scrollIndex}
+        onScrollIndexChange={setScrollIndex}
+        ListEmptyComponent={
+          <ListPlaceholder
+            list="photos"
+            state={state}
+            skeleton={<PhotoGridSkeleton />}
+            noItems={{
+              icon: Images,
+              title: t('photos.emptyTitle'),
+              message: t('photos.emptyMessage'),
+            }}
+          />
+        }
         ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
       />
       {selection.isActive && (

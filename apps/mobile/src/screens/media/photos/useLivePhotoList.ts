@@ -11,6 +11,7 @@ const REFETCH_DELAY_MS = 1500;
 export function useLivePhotoList(canRefetch: boolean): void {
   const [isStale, setIsStale] = useState(false);
   useFeedEvent('photos.changed', () => setIsStale(true));
+  useFeedEvent('device.added', () => setIsStale(true));
 
   useEffect(() => {
     if (!isStale || !canRefetch) return;

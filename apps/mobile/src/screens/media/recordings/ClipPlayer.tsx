@@ -50,14 +50,15 @@ export function ClipPlayer({ recording, deviceName }: ClipPlayerProps) {
       title={deviceName}
       subtitle={formatDateTime(recording.startAt, { withSeconds: true })}
       controls={
-        <PlaybackControls
-          isPlaying={isLoaded && status === 'playing'}
-          positionSec={status === 'ended' ? durationSec : positionSec}
-          durationSec={durationSec}
-          disabled={!isLoaded}
-          onToggle={togglePlayback}
-          onSeek={seekTo}
-        />
+        isLoaded && (
+          <PlaybackControls
+            isPlaying={status === 'playing'}
+            positionSec={status === 'ended' ? durationSec : positionSec}
+            durationSec={durationSec}
+            onToggle={togglePlayback}
+            onSeek={seekTo}
+          />
+        )
       }
     >
       {url && (

@@ -10,7 +10,6 @@ interface PlaybackControlsProps {
   isPlaying: boolean;
   positionSec: number;
   durationSec: number;
-  disabled: boolean;
   onToggle: () => void;
   onSeek: (positionSec: number) => void;
 }
@@ -19,7 +18,6 @@ export function PlaybackControls({
   isPlaying,
   positionSec,
   durationSec,
-  disabled,
   onToggle,
   onSeek,
 }: PlaybackControlsProps) {
@@ -29,7 +27,7 @@ export function PlaybackControls({
 
   return (
     <Card surface="dark" style={[styles.controls, isLandscape && styles.singleLine]}>
-      <PlayButton surface="dark" isPlaying={isPlaying} disabled={disabled} onPress={onToggle} />
+      <PlayButton surface="dark" isPlaying={isPlaying} onPress={onToggle} />
       <View style={styles.slider}>
         <LabeledSlider
           surface="dark"
@@ -38,7 +36,6 @@ export function PlaybackControls({
           value={positionSec}
           min={0}
           max={Math.max(durationSec, 1)}
-          disabled={disabled}
           formatValue={(valueSec) =>
             t('recordings.progress', { position: formatDuration(valueSec), duration })
           }

@@ -1,6 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { endpoints } from '@tiltwatch/contracts';
 import { radius, sizes, spacing } from '@tiltwatch/design-tokens';
 import Film from 'lucide-react-native/icons/film';
 import { useTranslation } from 'react-i18next';
@@ -12,17 +9,16 @@ import {
   usePullToRefresh,
 } from '../../../components/listState';
 import { Banner, Skeleton, SkeletonGroup, Spinner, useContentStyle } from '../../../components/ui';
-import { getPagedQueryOptions } from '../../../services/queryCache';
+import { useGridLayout } from '../../../hooks/useGridLayout';
 import { DayPicker } from '../DayPicker';
 import type { DaySelection } from '../useDaySelection';
 import { useDeviceName } from '../useDeviceName';
-import { useGridLayout } from '../useGridLayout';
 import { usePagedItems } from '../usePagedItems';
 import { RecordingRow } from './RecordingRow';
+import { useRecordingsQuery } from './useRecordingsQuery';
 
 const MIN_ROW_WIDTH = 320;
 const SKELETON_ROW_COUNT = 5;
-const STALE_TIME_MS = 30_000;
 
 interface RecordingsSegmentProps {
   daySelection: DaySelection;
@@ -30,12 +26,7 @@ interface RecordingsSegmentProps {
 
 export function RecordingsSegment({ daySelection }: RecordingsSegmentProps) {
   const { t } = useTranslation('media');
-  const query = useInfiniteQuery({
-    ...getPagedQueryOptions(endpoints.listRecordings, daySelection.dayQuery),
-    // Each page asks the cameras, so it is refetched only while it is on screen.
-    enabled: useIsFocused(),
-    staleTime: STALE_TIME_MS,
-  });
+  const query = useRecordingsQuery(daySelection.dayQuery);
   const { items: recordings, loadNextPage } = usePagedItems(query);
   const state = useListState({ query, itemCount: recordings.length });
   const { columnCount, cellWidth } = useGridLayout(MIN_ROW_WIDTH, spacing.md);

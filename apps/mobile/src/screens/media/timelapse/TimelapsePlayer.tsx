@@ -1,17 +1,13 @@
 import type { TimelapseDay } from '@tiltwatch/contracts';
 import { colors, radius, spacing } from '@tiltwatch/design-tokens';
-import StepBack from 'lucide-react-native/icons/step-back';
-import StepForward from 'lucide-react-native/icons/step-forward';
 import { useEffect, useReducer } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, IconButton, LabeledSlider } from '../../../components/ui';
+import { Card } from '../../../components/ui';
 import { useLayout } from '../../../theme/useLayout';
-import { formatDateTime } from '../../../utils/formatTime';
-import { PlayButton } from '../PlayButton';
 import { useIsScreenVisible } from '../useIsScreenVisible';
 import { FrameStack } from './FrameStack';
 import { FRAME_INTERVAL_MS, INITIAL_PLAYER_STATE, reducePlayerState } from './playerState';
+import { TimelapseControls } from './TimelapseControls';
 
 export const FRAME_ASPECT_RATIO = 16 / 9;
 
@@ -20,14 +16,11 @@ interface TimelapsePlayerProps {
 }
 
 export function TimelapsePlayer({ frames }: TimelapsePlayerProps) {
-  const { t } = useTranslation('media');
   const { isLandscape, isTablet } = useLayout();
   const isScreenVisible = useIsScreenVisible();
   const [state, dispatch] = useReducer(reducePlayerState, INITIAL_PLAYER_STATE);
-  const { targetIndex, visibleIndex, isPlaying } = state;
+  const { isPlaying } = state;
   const lastIndex = frames.length - 1;
-  const visibleFrame = frames[visibleIndex ?? targetIndex];
-  const seekTo = (index: number) => dispatch({ type: 'seek', index });
 
   useEffect(() => {
     if (!isPlaying || !isScreenVisible) return;
@@ -47,40 +40,7 @@ export function TimelapsePlayer({ frames }: TimelapsePlayerProps) {
         />
       </View>
       <View style={[styles.controls, isLandscape && styles.remainingWidth]}>
-        <AppText variant="heading" centered style={styles.timestamp}>
-          {visibleFrame && formatDateTime(visibleFrame.at, { withSeconds: true })}
-        </AppText>
-        <View style={styles.buttons}>
-          <IconButton
-            icon={StepBack}
-            label={t('timelapse.previous')}
-            disabled={targetIndex === 0}
-            onPress={() => seekTo(targetIndex - 1)}
-          />
-          <PlayButton
-            isPlaying={isPlaying}
-            disabled={lastIndex === 0}
-            onPress={() => dispatch({ type: 'toggle', lastIndex })}
-          />
-          <IconButton
-            icon={StepForward}
-            label={t('timelapse.next')}
-            disabled={targetIndex >= lastIndex}
-            onPress={() => seekTo(targetIndex + 1)}
-          />
-        </View>
-        {lastIndex > 0 && (
-          <LabeledSlider
-            label={t('timelapse.frame')}
-            value={targetIndex}
-            min={0}
-            max={lastIndex}
-            formatValue={(index) =>
-              t('timelapse.frameNumber', { number: index + 1, frameCount: frames.length })
-            }
-            onChange={seekTo}
-          />
-        )}
+        <TimelapseControls frames={frames} state={state} dispatch={dispatch} />
       </View>
     </Card>
   );
@@ -101,9 +61,7 @@ const styles = StyleSheet.create({
   controls: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.md,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  timestamp: { fontVariant: ['tabular-nums'] },
-  buttons: { flexDirection: 'row', justifyContent: 'center', gap: spacing.lg },
 });

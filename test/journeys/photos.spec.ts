@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+import { createMediaFixtures } from '../support/mediaFixtures';
+import { expect, expectAccessible, test } from './support';
+import { openMediaSegment } from './support/media';
+
+const getTiles = (page: Page) =>
+  page.getByRole('button', { name: /^(Snapshot|Alarm image), Gate/ });
+const confirmDeletion = (page: Page) =>
+  page.getByRole('dialog').getByRole('button', { name: 'Delete' }).tap();
+
+test('acceptance check 9: a deleted photo disappears and stays gone after a refresh', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const { deviceId, path } = await server.addCamera({ users: [operator] });
+  await createMediaFixtures(server).addAlarmPhoto(deviceId, Date.now());
+  await operator.api.post(`${path}/snapshot`);
+  await openMediaSegment(phone, operator, 'Photos');
+  await expect(getTiles(page)).toHaveCount(2);
+  await expectAccessible(page);
+
+  await getTiles(page).first().tap();
+  await expect(page.getByRole('img', { name: /^Snapshot, Gate/ })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Delete' }).tap();
+  await confirmDeletion(page);
+  await expect(getTiles(page)).toHaveCount(1);
+
+  await getTiles(page).tap({ trial: true });
+  const refresh = page.waitForResponse('**/photos');
+  await phone.touch.pullToRefresh(getTiles(page));
+  expect((await (await refresh).json()).items).toMatchObject([{ source: 'alarm' }]);
+  await expect(getTiles(page)).toHaveAccessibleName(/^Alarm image/);
+});
+
+test('a download explains a denied permission, and works once it is granted', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const { path } = await server.addCamera({ users: [operator] });
+  await operator.api.post(`${path}/snapshot`);
+  await phone.setPermission('photoLibrary', 'denied');
+  await openMediaSegment(phone, operator, 'Photos');
+  await getTiles(page).tap();
+
+  await page.getByRole('button', { name: 'Download' }).tap();
+  await page.getByRole('button', { name: 'Open Settings' }).tap();
+  await expect.poll(async () => (await phone.getState()).foreground).toBe('settings');
+  await phone.setPermission('photoLibrary', 'granted');
+  await phone.bringAppToForeground();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Download' }).tap();
+  expect((await download).suggestedFilename()).toMatch(/Gate\.jpg$/);
+  await expect(page.getByText('Saved to your photo library')).toBeVisible();
+});
+
+test('a multi-select delete keeps a failed photo selected for another attempt', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const { deviceId } = await server.addCamera({ users: [operator] });
+  const { addPhoto } = createMediaFixtures(server);
+  const [newestPhoto] = await Promise.all([3, 2, 1].map((timeMs) => addPhoto(deviceId, timeMs)));
+  await page.route(`**/photos/${newestPhoto!.id}`, (route) => route.fulfill({ status: 403 }), {
+    times: 1,
+  });
+  await openMediaSegment(phone, operator, 'Photos');
+
+  await phone.touch.longPress(getTiles(page).first());
+  await page.getByRole('checkbox').nth(1).tap();
+  await page.getByRole('button', { name: 'Delete (2)' }).tap();
+  await confirmDeletion(page);
+  await expect(page.getByText('1 photo was not deleted. Not permitted.')).toBeVisible();
+  await confirmDeletion(page);
+
+  await expect(getTiles(page)).toHaveCount(1);
+});
+
+test('new photos appear in the open grid without a request for each', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const photoCount = 12;
+  const { deviceId } = await server.addCamera({ users: [operator] });
+  await openMediaSegment(phone, operator, 'Photos');
+  await expect(page.getByText('No photos yet')).toBeVisible();
+  let listRequestCount = 0;
+  page.on('request', (request) => {
+    if (request.url().endsWith('/photos')) listRequestCount += 1;
+  });
+
+  const { addPhoto } = createMediaFixtures(server);
+  await Promise.all(Array.from({ length: photoCount }, () => addPhoto(deviceId, Date.now())));
+
+  await expect(getTiles(page)).toHaveCount(photoCount);
+  expect(listRequestCount).toBeLessThan(photoCount / 2);
+});
