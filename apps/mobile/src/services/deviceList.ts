@@ -32,8 +32,8 @@ export function storeDevice(device: Device): void {
       : [...page.items, device];
     return { ...page, items };
   });
-  // The server decides the order.
-  if (device.name !== previousName)
+  // The server decides the order. A list that failed to load is not refetched for every event.
+  if (device.name !== previousName && queryClient.getQueryData(queryKey))
     void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
 }
 

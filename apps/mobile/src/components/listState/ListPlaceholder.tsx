@@ -6,6 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard, type ButtonProps } from '../ui';
+import { DelayedSkeleton } from './DelayedSkeleton';
 import { FirstDeviceGuide } from './FirstDeviceGuide';
 import type { ListName } from './listName';
 import { NoDevicesCard } from './NoDevicesCard';
@@ -42,7 +43,7 @@ export function ListPlaceholder({
     case 'content':
       return null;
     case 'loading':
-      return skeleton;
+      return <DelayedSkeleton>{skeleton}</DelayedSkeleton>;
     case 'noDevices':
       return list === 'devices' ? <FirstDeviceGuide /> : <NoDevicesCard list={list} />;
     case 'noItems':

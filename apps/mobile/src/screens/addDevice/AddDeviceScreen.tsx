@@ -10,6 +10,9 @@ import { CodeStep, type CodeDraft } from './CodeStep';
 import { NameStep } from './NameStep';
 import type { PairingMatch } from './useCodeLookup';
 
+// A label that is still in view would otherwise reopen the name step at once.
+const RESCAN_DELAY_MS = 2000;
+
 export function AddDeviceScreen({ navigation }: ScreenProps<'AddDevice'>) {
   const { t } = useTranslation(['addDevice', 'errors']);
   const canManage = useCanManage();
@@ -17,8 +20,12 @@ export function AddDeviceScreen({ navigation }: ScreenProps<'AddDevice'>) {
   // Both drafts are held here, so that moving between the steps loses no input.
   const [codeDraft, setCodeDraft] = useState<CodeDraft>({ method: 'scan', text: '' });
   const [nameDraft, setNameDraft] = useState<string | null>(null);
+  const [ignoreScansUntilMs, setIgnoreScansUntilMs] = useState(0);
 
-  const showCodeStep = () => setMatch(null);
+  function showCodeStep() {
+    setMatch(null);
+    setIgnoreScansUntilMs(Date.now() + RESCAN_DELAY_MS);
+  }
   useHardwareBack(match !== null, showCodeStep);
 
   function openSettings(deviceId: string) {
@@ -36,7 +43,14 @@ export function AddDeviceScreen({ navigation }: ScreenProps<'AddDevice'>) {
         />
       );
     if (!match)
-      return <CodeStep draft={codeDraft} onChangeDraft={setCodeDraft} onMatch={setMatch} />;
+      return (
+        <CodeStep
+          draft={codeDraft}
+          ignoreScansUntilMs={ignoreScansUntilMs}
+          onChangeDraft={setCodeDraft}
+          onMatch={setMatch}
+        />
+      );
     return (
       <NameStep
         match={match}

@@ -17,17 +17,22 @@ export interface CodeDraft {
 
 interface CodeStepProps {
   draft: CodeDraft;
+  ignoreScansUntilMs: number;
   onChangeDraft: (draft: CodeDraft) => void;
   onMatch: (match: PairingMatch) => void;
 }
 
-export function CodeStep({ draft, onChangeDraft, onMatch }: CodeStepProps) {
+export function CodeStep({ draft, ignoreScansUntilMs, onChangeDraft, onMatch }: CodeStepProps) {
   const { t } = useTranslation('addDevice');
   const { isCompactHeight } = useLayout();
   const isOffline = useIsOffline();
   const lookup = useCodeLookup(onMatch);
   const errorBanner = <PairingError error={lookup.error} onRetry={lookup.retryLookup} />;
   const submitCode = () => lookup.lookUpCode(draft.text);
+
+  function handleScan(payload: string) {
+    if (Date.now() >= ignoreScansUntilMs) lookup.handleScan(payload);
+  }
 
   function updateDraft(changes: Partial<CodeDraft>) {
     lookup.resetLookup();
@@ -48,7 +53,7 @@ export function CodeStep({ draft, onChangeDraft, onMatch }: CodeStepProps) {
           <View style={isCompactHeight ? styles.column : styles.scanArea}>
             <CodeScanner
               isChecking={lookup.isPending}
-              onScan={lookup.handleScan}
+              onScan={handleScan}
               onTypeCode={() => updateDraft({ method: 'type' })}
             />
           </View>

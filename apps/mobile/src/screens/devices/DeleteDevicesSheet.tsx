@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { Device } from '@tiltwatch/contracts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Banner, ConfirmSheet } from '../../components/ui';
+import { View } from 'react-native';
+import { AppText, ConfirmSheet, useAnnouncement } from '../../components/ui';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { describeError } from '../../services/requestError';
 import { DELETE_DEVICES_MUTATION_KEY, deleteDevices, type DeletionFailure } from './deleteDevices';
@@ -16,6 +17,20 @@ function DeviceNames({ devices }: { devices: Device[] }) {
   const lines = unlistedCount > 0 ? [...names, t('delete.unlisted', { unlistedCount })] : names;
 
   return <AppText variant="bodyStrong">{lines.join('\n')}</AppText>;
+}
+
+function FailureList({ failures }: { failures: DeletionFailure[] }) {
+  const { t } = useTranslation('devices');
+  useAnnouncement(t('delete.failedTitle', { count: failures.length }));
+
+  return failures.map(({ device, error }) => (
+    <View key={device.id} accessible>
+      <AppText variant="bodyStrong">{device.name}</AppText>
+      <AppText variant="caption" tone="danger">
+        {describeError(error)}
+      </AppText>
+    </View>
+  ));
 }
 
 interface DeleteDevicesSheetProps {
@@ -53,14 +68,7 @@ export function DeleteDevicesSheet({ devices, onAllDeleted, onClose }: DeleteDev
         confirmLabel={t('ui:retry')}
         onConfirm={() => mutate(failures.map(({ device }) => device))}
       >
-        {failures.map(({ device, error }) => (
-          <Banner
-            key={device.id}
-            tone="danger"
-            title={device.name}
-            message={describeError(error)}
-          />
-        ))}
+        <FailureList failures={failures} />
       </ConfirmSheet>
     );
 

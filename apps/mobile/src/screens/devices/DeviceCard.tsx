@@ -38,19 +38,16 @@ export const DeviceCard = memo(function DeviceCard({
     >
       <Card padded={false} style={[styles.card, selected && styles.selected]}>
         <View style={styles.details}>
-          <View style={styles.titleRow}>
-            <AppText variant="heading" style={styles.name}>
-              {device.name}
-            </AppText>
-            <View style={styles.indicators}>
-              <BatteryIndicator device={device} />
-              <SignalIndicator device={device} />
-            </View>
-          </View>
+          <AppText variant="heading">{device.name}</AppText>
+
           <View style={styles.statuses}>
             <ConnectionStatus device={device} />
             {device.touring && <Pill icon={Route} tone="primary" label={t('touring')} />}
             {isBatteryLow(device) && <Pill tone="warning" label={t('battery.low')} />}
+            <View style={styles.indicators}>
+              <BatteryIndicator device={device} />
+              <SignalIndicator device={device} />
+            </View>
           </View>
         </View>
         <DeviceThumbnail device={device} />
@@ -72,12 +69,10 @@ const styles = StyleSheet.create({
   details: {
     flexGrow: 1,
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
-  indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+
+  indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
   statuses: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   mark: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

@@ -9,7 +9,7 @@ export const GRID_GAP = spacing.md;
 const MIN_CARD_WIDTH = 300;
 // A whole card fits between the header and the tab bar of a phone in landscape.
 const MIN_COMPACT_CARD_WIDTH = 220;
-// What a short name and both indicators need at a font scale of 1.
+// What a status and both indicators need at a font scale of 1.
 const MIN_DETAILS_WIDTH = 170;
 
 export function useDeviceGrid() {
