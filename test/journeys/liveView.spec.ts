@@ -19,6 +19,7 @@ test('acceptance check 3: a device without ptz has no pad or presets drawer', as
   await expect(getPad(phone)).toBeHidden();
   await expect(page.getByRole('button', { name: 'Presets' })).toBeHidden();
   await expect(page.getByRole('switch', { name: 'Tour' })).toBeHidden();
+  await expectAccessible(page);
 
   await test.step('its zoom still works', async () => {
     await holdZoom(phone, 'in');

@@ -58,8 +58,9 @@ test('the camera stops however a hold is interrupted', async ({ camera, phone, p
 
   await test.step('the finger slides off the pad and lifts', async () => {
     const finger = await holdPad(phone, { tilt: 1 });
-    await finger.moveBy({ y: -300 });
-    await expectDirection(camera, { tilt: 1 });
+    await finger.moveBy({ y: -100 });
+    await finger.moveBy({ x: -150 });
+    await expectDirection(camera, { pan: -1, tilt: 1 });
     await expectStopRequest(page, () => finger.release());
     await expectStopped(camera);
   });

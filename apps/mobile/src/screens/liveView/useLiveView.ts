@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { getPlatform } from '../../platform';
 import { subscribeToSteeringEvents } from '../../services/steering/steeringQueries';
 import { useLayout } from '../../theme/useLayout';
-import { getLayoutMode, getPadSize } from './layout/layoutMode';
+import { getLayoutMode, getPadSize, getSurface } from './layout/layoutMode';
 import { useLivePicture } from './picture';
 import { usePresets } from './presets/usePresets';
 import { useSteering } from './steering/useSteering';
@@ -56,6 +56,7 @@ export function useLiveView(device: Device) {
     steering,
     visible,
     mode,
+    surface: getSurface(mode, visible.panTilt),
     padSize: getPadSize(mode, layout),
     isFullScreen,
     setIsFullScreen,

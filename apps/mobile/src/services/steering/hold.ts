@@ -103,7 +103,7 @@ export class Hold {
     const hasEnded = hasErrorCode(error, 'hold_ended');
     // The hold's own stop overtook this move.
     if (hasEnded && this.isStopped) return;
-    // Only the first failure of a hold is reported.
+    // The hold is over, so the replies to its other moves no longer count.
     this.abortUnansweredMoves();
     // Replacing a hold whose first move is refused would loop.
     if (hasEnded && seq > 0) this.listeners.onExpired();

@@ -26,7 +26,7 @@ const SIDE_PANEL_WIDTH = 340;
 export function LiveViewLayout({ device }: { device: Device }) {
   const { t } = useTranslation('liveView');
   const view = useLiveView(device);
-  const { mode, presets } = view;
+  const { mode, presets, surface } = view;
   const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.sm);
   const isOverlay = mode === 'overlay';
   const Controls = CONTROLS[mode];
@@ -35,8 +35,15 @@ export function LiveViewLayout({ device }: { device: Device }) {
     <ChildHeader
       title={device.name}
       onBack={view.goBack}
+      surface={surface}
       actions={
-        <IconButton ghost icon={Settings} label={t('settings')} onPress={view.openSettings} />
+        <IconButton
+          ghost
+          surface={surface}
+          icon={Settings}
+          label={t('settings')}
+          onPress={view.openSettings}
+        />
       }
     />
   );
@@ -44,7 +51,7 @@ export function LiveViewLayout({ device }: { device: Device }) {
   return (
     <Screen
       fullWidth
-      surface={isOverlay ? 'dark' : 'light'}
+      surface={surface}
       header={!isOverlay && header}
       banners={!isOverlay && <LiveBanners device={device} />}
     >

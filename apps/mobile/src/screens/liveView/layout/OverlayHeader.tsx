@@ -1,8 +1,7 @@
 import { maxFontScales, radius, sizes, spacing } from '@tiltwatch/design-tokens';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Joystick from 'lucide-react-native/icons/joystick';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
-import PanelBottomClose from 'lucide-react-native/icons/panel-bottom-close';
-import PanelBottomOpen from 'lucide-react-native/icons/panel-bottom-open';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -46,8 +45,9 @@ export function OverlayHeader({ view, areControlsShown, onToggleControls }: Over
       {view.device.online && (
         <IconButton
           surface="dark"
-          icon={areControlsShown ? PanelBottomClose : PanelBottomOpen}
-          label={t(areControlsShown ? 'hideControls' : 'showControls')}
+          icon={Joystick}
+          label={t('showControls')}
+          selected={areControlsShown}
           onPress={onToggleControls}
         />
       )}

@@ -15,7 +15,7 @@ export function OverlaySteering({ view }: { view: LiveView }) {
   return (
     <View style={styles.steering}>
       <View style={styles.padAndZoom}>
-        <PadAndZoom view={view} surface="dark" />
+        <PadAndZoom view={view} />
       </View>
       {!isDrawerOpen && (
         <Card surface="dark" style={styles.speed}>

@@ -1,17 +1,11 @@
-import type { Surface } from '../../../components/ui';
 import { Pad } from '../steering/Pad';
 import { ZoomButtons } from '../steering/ZoomButtons';
 import type { LiveView } from '../useLiveView';
 
 const MAX_ZOOM_LENGTH = 156;
 
-interface PadAndZoomProps {
-  view: LiveView;
-  surface: Surface;
-}
-
-export function PadAndZoom({ view, surface }: PadAndZoomProps) {
-  const { steering, presets, visible, padSize } = view;
+export function PadAndZoom({ view }: { view: LiveView }) {
+  const { steering, presets, visible, padSize, surface } = view;
 
   return (
     <>

@@ -1,15 +1,20 @@
 import { sizes, spacing } from '@tiltwatch/design-tokens';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/ui';
+import { useLayout } from '../../../theme/useLayout';
 import { DeviceControls } from '../controls';
 import { PresetsPanel } from '../presets/PresetsPanel';
 import { TourRow } from '../presets/TourRow';
 import type { LiveView } from '../useLiveView';
 import { SteeringCard } from './SteeringCard';
 
+/** A shorter window has no room for both the pad and the labels of the device controls. */
+const MIN_HEIGHT_FOR_LABELS = 690;
+
 /** Steering is pinned to the bottom, under the thumb. What is above it scrolls if it must. */
 export function PhoneControls({ view }: { view: LiveView }) {
-  const { device, presets, visible } = view;
+  const { device, presets, visible, surface } = view;
+  const { height } = useLayout();
 
   if (view.isDrawerOpen)
     return (
@@ -20,42 +25,47 @@ export function PhoneControls({ view }: { view: LiveView }) {
       />
     );
 
+  const deviceControls = visible.deviceControls && (
+    <DeviceControls
+      device={device}
+      surface={surface}
+      compact={visible.panTilt && height < MIN_HEIGHT_FOR_LABELS}
+      onTalkingChange={view.setIsTalking}
+    />
+  );
+
   return (
     <>
-      <ScrollView
-        tabIndex={0}
-        alwaysBounceVertical={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.content}
-      >
-        {visible.deviceControls && (
-          <DeviceControls device={device} surface="light" onTalkingChange={view.setIsTalking} />
-        )}
-        {visible.panTilt && (
+      {visible.panTilt ? (
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.scrollerContent}
+        >
+          {deviceControls}
           <Card style={styles.tour}>
             <TourRow controls={presets} />
           </Card>
-        )}
-      </ScrollView>
-      {visible.steering && (
-        <View style={styles.steering}>
-          <SteeringCard view={view} />
-        </View>
+        </ScrollView>
+      ) : (
+        <View style={styles.deviceControls}>{deviceControls}</View>
       )}
+      {visible.steering && <SteeringCard view={view} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   drawer: { flex: 1, marginTop: spacing.sm, marginHorizontal: spacing.sm },
-  scroller: { flex: 1, minHeight: sizes.row + spacing.lg },
-  content: {
+  scroller: { flex: 1, minHeight: sizes.touchTarget + 2 * spacing.sm },
+  scrollerContent: {
     flexGrow: 1,
     justifyContent: 'space-evenly',
-    gap: spacing.xxs,
-    paddingVertical: spacing.xs,
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
   tour: { paddingVertical: spacing.xs, paddingHorizontal: spacing.sm },
-  steering: { paddingHorizontal: spacing.lg },
+  deviceControls: { padding: spacing.lg },
 });

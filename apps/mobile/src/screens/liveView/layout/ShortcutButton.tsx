@@ -10,11 +10,17 @@ interface ShortcutButtonProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
+  disabled?: boolean;
 }
 
-export function ShortcutButton({ icon, label, onPress }: ShortcutButtonProps) {
+export function ShortcutButton({ icon, label, onPress, disabled }: ShortcutButtonProps) {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={styles.button}
+    >
       <IconTile icon={icon} />
       <AppText variant="small" tone="secondary" centered maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}

@@ -1,6 +1,6 @@
 import { colors, radius, spacing } from '@tiltwatch/design-tokens';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../../theme/useLayout';
+import { useLayout, type Layout } from '../../../theme/useLayout';
 import { LivePicture } from '../picture';
 import { PinchArea } from '../steering/PinchArea';
 import type { LiveView } from '../useLiveView';
@@ -10,22 +10,23 @@ import { PictureButtons } from './PictureButtons';
 const ASPECT_RATIO = 16 / 9;
 const OVERLAY_CHIP_INSET = { top: OVERLAY_HEADER_HEIGHT, left: 0 };
 
+function getFrameStyle({ mode, visible, isDrawerOpen }: LiveView, layout: Layout) {
+  const { width, gutter, isLandscape } = layout;
+  if (mode === 'overlay' && isDrawerOpen) return styles.besideDrawer;
+  if (mode === 'overlay') return [StyleSheet.absoluteFill, !isLandscape && styles.upperHalf];
+
+  const isPhone = mode === 'phone';
+  const height = (isPhone ? width : width - 2 * gutter) / ASPECT_RATIO;
+  const fillsHeight = mode === 'tabletLandscape' || !visible.panTilt;
+  return [!isPhone && styles.rounded, fillsHeight ? styles.fill : [styles.shrinkable, { height }]];
+}
+
 export function Stage({ view }: { view: LiveView }) {
   const { mode, isDrawerOpen } = view;
-  const { width, gutter } = useLayout();
-  const sizeStyles = {
-    phone: [styles.shrinkable, { height: width / ASPECT_RATIO }],
-    overlay: isDrawerOpen ? styles.besideDrawer : StyleSheet.absoluteFill,
-    tabletLandscape: [styles.rounded, styles.fill],
-    tabletPortrait: [
-      styles.rounded,
-      styles.shrinkable,
-      { height: (width - 2 * gutter) / ASPECT_RATIO },
-    ],
-  };
+  const layout = useLayout();
 
   return (
-    <View style={[styles.stage, sizeStyles[mode]]}>
+    <View style={[styles.stage, getFrameStyle(view, layout)]}>
       <PinchArea steering={view.steering} hasZoom={view.visible.zoom}>
         <LivePicture
           device={view.device}
@@ -59,6 +60,8 @@ const styles = StyleSheet.create({
     aspectRatio: ASPECT_RATIO,
     borderRadius: radius.card,
   },
+  // Full screen in a window that the system does not rotate.
+  upperHalf: { bottom: '45%' },
   buttons: {
     position: 'absolute',
     right: spacing.sm,

@@ -12,31 +12,58 @@ export function TabletControls({ view }: { view: LiveView }) {
   const { device, presets, steering, visible, mode } = view;
   if (!visible.deviceControls && !visible.steering) return null;
 
-  return (
-    <>
-      {mode === 'tabletPortrait' && visible.panTilt && (
+  const deviceControls = (
+    <DeviceControls device={device} surface="light" onTalkingChange={view.setIsTalking} />
+  );
+  const speedSlider = visible.steering && <SpeedSlider steering={steering} surface="light" />;
+  const lockNotice = visible.steering && steering.lock && (
+    <LockNotice lock={steering.lock} surface="light" />
+  );
+
+  if (mode === 'tabletPortrait' && visible.panTilt)
+    return (
+      <View style={styles.columns}>
+        <Card style={styles.tallCard}>
+          <View style={styles.tallCardTop}>{deviceControls}</View>
+          <View style={styles.padAndZoom}>
+            <PadAndZoom view={view} />
+            {lockNotice}
+          </View>
+          {speedSlider}
+        </Card>
         <PresetsPanel controls={presets} style={styles.panel} />
-      )}
-      <Card style={styles.card}>
-        <PadAndZoom view={view} surface="light" />
-        <View style={styles.column}>
-          {visible.steering && <SpeedSlider steering={steering} surface="light" />}
-          <DeviceControls device={device} surface="light" onTalkingChange={view.setIsTalking} />
-        </View>
-        {visible.steering && steering.lock && <LockNotice lock={steering.lock} surface="light" />}
-      </Card>
-    </>
+      </View>
+    );
+
+  return (
+    <Card style={styles.wideCard}>
+      <PadAndZoom view={view} />
+      <View style={styles.wideCardEnd}>
+        {speedSlider}
+        {deviceControls}
+      </View>
+      {lockNotice}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, marginTop: spacing.md },
-  card: {
+  columns: { flex: 1, flexDirection: 'row', gap: spacing.md, marginTop: spacing.md },
+  panel: { width: '50%' },
+  tallCard: { flex: 1, gap: spacing.xxxl, paddingBottom: spacing.xxxl },
+  tallCardTop: { flex: 1, justifyContent: 'center' },
+  padAndZoom: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    paddingTop: spacing.xl,
+  },
+  wideCard: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xl,
     marginTop: spacing.md,
     padding: spacing.xxl,
   },
-  column: { flex: 1, gap: spacing.xxl, paddingLeft: spacing.xl },
+  wideCardEnd: { flex: 1, gap: spacing.xxl, paddingHorizontal: spacing.sm },
 });

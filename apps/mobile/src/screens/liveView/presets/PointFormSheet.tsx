@@ -1,4 +1,4 @@
-import { LIMITS, nameSchema, PATROL, type Preset } from '@tiltwatch/contracts';
+import { PATROL, type Preset } from '@tiltwatch/contracts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,6 +10,7 @@ import {
   Sheet,
 } from '../../../components/ui';
 import { describeError } from '../../../services/requestError';
+import { getNameError } from '../../../utils/nameError';
 
 const DWELL_STEP_SEC = 5;
 
@@ -24,11 +25,6 @@ interface PointFormSheetProps {
   onSave: (values: PointValues) => void;
   onClose: () => void;
   children?: ReactNode;
-}
-
-function getNameErrorKey(issueCode: string | undefined) {
-  if (issueCode === 'too_small') return 'form.nameMissing';
-  return issueCode === 'too_big' ? 'form.nameTooLong' : 'form.nameInvalid';
 }
 
 export function PointFormSheet(props: PointFormSheetProps) {
@@ -46,10 +42,9 @@ export function PointFormSheet(props: PointFormSheetProps) {
 
   function submitForm(): void {
     if (isSaving) return;
-    const result = nameSchema.safeParse(name);
-    if (result.success) return onSave({ name: result.data, dwellSec });
-    const errorKey = getNameErrorKey(result.error.issues[0]?.code);
-    setNameError(t(errorKey, { maxLength: LIMITS.maxNameLength }));
+    const error = getNameError(name);
+    setNameError(error);
+    if (!error) onSave({ name, dwellSec });
   }
 
   function requestClose(): void {

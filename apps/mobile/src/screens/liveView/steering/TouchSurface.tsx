@@ -30,8 +30,8 @@ export function TouchSurface({ onTouchStart, onTouchMove, onTouchEnd }: TouchHan
     onTouchEnd(isCancelled);
   }
 
-  const gesture = Gesture.Pan()
-    .minDistance(0)
+  // It never activates: an active gesture cancels React Native's own touches, such as a held Talk.
+  const gesture = Gesture.Manual()
     .onTouchesDown((event) => {
       const touch = event.changedTouches[0];
       if (!touch || touchId.get() !== null) return;
@@ -42,10 +42,16 @@ export function TouchSurface({ onTouchStart, onTouchMove, onTouchEnd }: TouchHan
       const touch = findTrackedTouch(event);
       if (touch) onTouchMove(touch);
     })
-    .onTouchesUp((event) => {
+    .onTouchesUp((event, stateManager) => {
       if (findTrackedTouch(event)) endTouch(false);
+      if (event.numberOfTouches === 0) stateManager.fail();
     })
-    .onTouchesCancelled(() => endTouch(true))
+    .onTouchesCancelled((_event, stateManager) => {
+      // Failing the gesture can report the cancellation again.
+      if (touchId.get() === null) return;
+      endTouch(true);
+      stateManager.fail();
+    })
     .onFinalize(() => endTouch(true));
 
   return (

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getLayoutMode, getPadSize } from '../layoutMode';
+import { getLayoutMode, getPadSize, getSurface } from '../layoutMode';
 
 test.each([
   { isTablet: false, isLandscape: false, expected: 'phone' },
@@ -12,6 +12,15 @@ test.each([
 
 test('full screen selects the overlay mode on a tablet too', () => {
   expect(getLayoutMode({ isTablet: true, isLandscape: true }, true)).toBe('overlay');
+});
+
+test.each([
+  { mode: 'phone', hasPad: true, expected: 'light' },
+  { mode: 'phone', hasPad: false, expected: 'dark' },
+  { mode: 'tabletLandscape', hasPad: false, expected: 'light' },
+  { mode: 'overlay', hasPad: true, expected: 'dark' },
+] as const)('the $mode mode with hasPad $hasPad is $expected', ({ mode, hasPad, expected }) => {
+  expect(getSurface(mode, hasPad)).toBe(expected);
 });
 
 test('the pad grows with the phone', () => {
