@@ -105,7 +105,7 @@ test('no command is replayed when the network comes back', async ({ camera, phon
   await expectDirection(camera, { pan: 1 });
   await phone.setAirplaneMode(true);
   await expectStopped(camera);
-  await expect(page.getByText('Steering needs a connection')).toBeVisible();
+  await expect(page.getByText('Needs a connection')).toBeVisible();
   const stoppedPosition = camera.getPosition();
 
   await phone.setAirplaneMode(false);
@@ -172,7 +172,7 @@ test('losing the picture ends a hold and disables the pad', async ({ camera, pho
   await holdPad(phone, { pan: 1 });
   await expectDirection(camera, { pan: 1 });
   camera.setStalled(true);
-  await expect(page.getByText('Steering needs a live picture')).toBeVisible();
+  await expect(page.getByText('Needs a live picture')).toBeVisible();
   await expectStopped(camera);
   await expect(page.getByRole('button', { name: 'Move left' })).toBeDisabled();
   await expect(page.getByRole('button', { name: 'Zoom in' })).toBeDisabled();

@@ -90,5 +90,5 @@ test('stopping a tour and going home need no picture', async ({
   await tapPadButton(phone, 'Go home');
 
   await expectPanPosition(device.camera, 0);
-  await expect(page.getByText('Steering needs a live picture')).toBeVisible();
+  await expect(page.getByText('Needs a live picture')).toBeVisible();
 });
