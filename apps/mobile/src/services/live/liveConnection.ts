@@ -93,3 +93,5 @@ export function createLiveConnection(deviceId: string) {
     setTalking: (isTalking: boolean) => dispatch({ type: 'talkChanged', isTalking }),
   };
 }
+
+export type LiveConnection = ReturnType<typeof createLiveConnection>;

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Spinner, useAnnouncement } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import type { PictureState } from '../../../services/live/liveConnection';
 import { describeError } from '../../../services/requestError';
 import { formatDateTime } from '../../../utils/formatTime';
-import type { LivePictureHandle } from './useLivePicture';
 
 // The picture has a fixed height, so its text cannot grow without limit.
 const TEXT_PROPS = {
@@ -47,11 +47,12 @@ function Message({ title, detail, busy, children }: MessageProps) {
 
 interface ConnectionOverlayProps {
   device: Device;
-  picture: LivePictureHandle;
+  picture: PictureState;
+  onRetry(): void;
 }
 
 /** Says why there is no live picture. */
-export function ConnectionOverlay({ device, picture }: ConnectionOverlayProps) {
+export function ConnectionOverlay({ device, picture, onRetry }: ConnectionOverlayProps) {
   const { t } = useTranslation('livePicture');
   const isOffline = useIsOffline();
 
@@ -77,7 +78,7 @@ export function ConnectionOverlay({ device, picture }: ConnectionOverlayProps) {
             label={t('retry')}
             icon={RotateCw}
             disabled={isOffline}
-            onPress={picture.retry}
+            onPress={onRetry}
           />
         </Message>
       );

@@ -3,6 +3,7 @@ import { colors, sizes, spacing } from '@tiltwatch/design-tokens';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { ConnectionOverlay } from './ConnectionOverlay';
 import { PictureChips } from './PictureChips';
 import { StillsLayer } from './StillsLayer';
@@ -22,10 +23,12 @@ interface LivePictureProps {
 /** Fills its parent with the device's picture and connection state. */
 export function LivePicture({ device, picture, muted, isTalking, chipInset }: LivePictureProps) {
   const { t } = useTranslation('livePicture');
-  const { sourceKind, stills, video, setTalking } = picture;
-  const isLive = picture.state === 'live';
+  const { connection, retry } = picture;
+  const pictureState = useStore(connection.store);
+  const { state, sourceKind, stills, video } = pictureState;
+  const isLive = state === 'live';
 
-  useEffect(() => setTalking(isTalking), [isTalking, setTalking]);
+  useEffect(() => connection.setTalking(isTalking), [connection, isTalking]);
 
   return (
     <View testID="live-picture" style={[StyleSheet.absoluteFill, styles.stage]}>
@@ -43,9 +46,9 @@ export function LivePicture({ device, picture, muted, isTalking, chipInset }: Li
         {!isLive && <ThumbnailLayer device={device} />}
         {stills && <StillsLayer key={stills.url} stills={stills} opaque={isLive} />}
       </View>
-      <ConnectionOverlay device={device} picture={picture} />
+      <ConnectionOverlay device={device} picture={pictureState} onRetry={retry} />
       <View style={[styles.chips, chipInset]}>
-        <PictureChips device={device} picture={picture} />
+        <PictureChips device={device} picture={pictureState} />
       </View>
     </View>
   );

@@ -1,2 +1,2 @@
 export { LivePicture } from './LivePicture';
-export { useLivePicture, type LivePictureHandle } from './useLivePicture';
+export { useLivePicture } from './useLivePicture';

@@ -2,22 +2,36 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Device } from '@tiltwatch/contracts';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { subscribeToReconnect } from '../../../services/connectivity';
-import { createLiveConnection, type PictureState } from '../../../services/live/liveConnection';
+import {
+  createLiveConnection,
+  type LiveConnection,
+  type PictureState,
+} from '../../../services/live/liveConnection';
 
-export interface LivePictureHandle extends PictureState {
+export interface LivePictureHandle extends Pick<PictureState, 'state' | 'sourceKind' | 'hasSound'> {
   retry(): void;
-  setTalking(isTalking: boolean): void;
+  /** For `LivePicture`, which follows each source without re-rendering the screen around it. */
+  connection: LiveConnection;
 }
 
 /** Streams from `device` while it is online, and the calling screen is focused and in the foreground. */
 export function useLivePicture(device: Pick<Device, 'id' | 'online'>): LivePictureHandle {
   const connection = useMemo(() => createLiveConnection(device.id), [device.id]);
-  const pictureState = useStore(connection.store);
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const shouldStream = device.online && isFocused && isForeground;
+  const summary = useStore(
+    connection.store,
+    useShallow(({ state, sourceKind, hasSound }) => ({
+      // The effect below is about to connect. Reporting that now saves a render of the screen.
+      state: shouldStream && state === 'stopped' ? 'connecting' : state,
+      sourceKind,
+      hasSound,
+    })),
+  );
 
   useEffect(() => {
     if (!shouldStream) return;
@@ -30,7 +44,7 @@ export function useLivePicture(device: Pick<Device, 'id' | 'online'>): LivePictu
   }, [connection, shouldStream]);
 
   return useMemo(
-    () => ({ ...pictureState, retry: connection.start, setTalking: connection.setTalking }),
-    [connection, pictureState],
+    () => ({ ...summary, retry: connection.start, connection }),
+    [connection, summary],
   );
 }
