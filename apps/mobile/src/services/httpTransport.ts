@@ -35,6 +35,8 @@ export interface RequestTarget {
 
 const httpClient = axios.create({
   validateStatus: null,
+  // The API has no cookies, and reading one would delay every request past the next render.
+  withXSRFToken: false,
   transitional: { clarifyTimeoutError: true },
 });
 
