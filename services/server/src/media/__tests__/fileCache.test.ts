@@ -16,6 +16,7 @@ async function openCache() {
   const cache = await openFileCache({ clock, tasks }, { directory, maxBytes: 8 });
   return {
     clock,
+    cache,
     cacheText: (key: string, text: string) =>
       cache.getFilePath(key, async () => Readable.from([Buffer.from(text)])),
     async readFiles() {
@@ -46,6 +47,17 @@ test('aborts a download over the size limit, and leaves no file', async () => {
   const { cacheText, readFiles } = await openCache();
   await expect(cacheText('a', 'nine byte')).rejects.toThrow('exceed 8 bytes');
   await expect.poll(readFiles).toEqual([]);
+});
+
+test('reports a source that breaks off as video_unavailable', async () => {
+  const { cache } = await openCache();
+  async function* readThenFail() {
+    yield Buffer.from('half');
+    throw new Error('other side closed');
+  }
+  await expect(
+    cache.getFilePath('a', async () => Readable.from(readThenFail())),
+  ).rejects.toMatchObject({ code: 'video_unavailable' });
 });
 
 test('downloads again after a failure', async () => {

@@ -29,6 +29,11 @@ interface CacheEntry {
 
 type OpenStream = (signal: AbortSignal) => Promise<Readable>;
 
+function rethrowDownloadError(error: NodeJS.ErrnoException): never {
+  if (error.syscall === 'open' || error.syscall === 'write') rethrowWriteError(error);
+  throw new ApiError('video_unavailable', `The download failed: ${error.message}`);
+}
+
 /** A least-recently-used cache of downloads. `maxBytes` includes the downloads that are running. */
 export async function openFileCache(
   { clock, tasks }: Pick<CoreServices, 'clock' | 'tasks'>,
@@ -57,8 +62,7 @@ export async function openFileCache(
       const [oldestEntry] = [...entries.values()]
         .filter((entry) => entry.download === null)
         .sort((first, second) => first.usedAtMs - second.usedAtMs);
-      if (!oldestEntry)
-        throw new ApiError('video_unavailable', `Running downloads exceed ${maxBytes} bytes.`);
+      if (!oldestEntry) throw new Error(`Running downloads exceed ${maxBytes} bytes.`);
       evictEntry(oldestEntry);
     }
   }
@@ -78,7 +82,7 @@ export async function openFileCache(
         stream,
         (chunks) => countBytes(entry, chunks),
         createWriteStream(entry.filePath, { mode: 0o600 }),
-      ).catch(rethrowWriteError);
+      ).catch(rethrowDownloadError);
       entry.download = null;
     } catch (error) {
       evictEntry(entry);
