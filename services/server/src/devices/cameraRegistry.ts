@@ -114,7 +114,10 @@ export function createCameraRegistry(services: CoreServices) {
     },
 
     async close(): Promise<void> {
-      await Promise.all([...entries.values()].map(closeEntry));
+      const closingEntries = [...entries.values()];
+      // A request that is still in its access check must not reach a closed worker.
+      entries.clear();
+      await Promise.all(closingEntries.map(closeEntry));
     },
   };
 }

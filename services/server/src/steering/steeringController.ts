@@ -50,6 +50,8 @@ export class SteeringController {
   private settings: SteeringSettings;
   private idleTimer: Timer | null = null;
   private wasOnline: boolean | null = null;
+  /** An edit can finish after `close`, and must then start no timer. */
+  private isClosed = false;
 
   constructor(
     private readonly camera: SteeredCamera,
@@ -134,12 +136,12 @@ export class SteeringController {
 
   setPresets(presets: PresetRecord[]): void {
     this.presets = presets;
-    this.tour.setPoints(selectPatrolPoints(presets));
+    if (!this.isClosed) this.tour.setPoints(selectPatrolPoints(presets));
   }
 
   setSettings(settings: SteeringSettings): void {
     this.settings = settings;
-    this.restartIdleTimer();
+    if (!this.isClosed) this.restartIdleTimer();
     this.listener.onSteeringChange();
   }
 
@@ -151,6 +153,7 @@ export class SteeringController {
   }
 
   close(): Promise<void> {
+    this.isClosed = true;
     this.idleTimer?.cancel();
     this.holds.close();
     this.tour.close();

@@ -151,3 +151,11 @@ describe('when left alone', () => {
     expect(listVisits()).toEqual([]);
   });
 });
+
+test('edits that finish after the controller has closed leave no timer running', async () => {
+  const { clock, controller } = await startTour({ settings: { idleAction: 'home' } });
+  await controller.close();
+  controller.setPresets(controller.getPresets());
+  controller.setSettings(controller.getSteeringState().settings);
+  expect(clock.getTimerCount()).toBe(0);
+});
