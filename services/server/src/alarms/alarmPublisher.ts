@@ -1,7 +1,7 @@
 import type { Alarm } from '@tiltwatch/contracts';
 import type { Session } from '../http/routeTable';
 import type { CoreServices } from '../serverContext';
-import { findAlarm } from './alarmQueries';
+import { findAlarm, listViewerIds } from './alarmQueries';
 import { convertToAlarm } from './convertToAlarm';
 import { listRegisteredSessionIds, listUnacknowledgedAlarms } from './pushQueries';
 
@@ -45,7 +45,8 @@ export async function publishAlarmUpdate(
 ): Promise<void> {
   const record = await findAlarm(database, alarmId);
   if (!record) return;
+  const audience = { deviceId: record.deviceId, userIds: await listViewerIds(database, record) };
   // `read` differs for each user, so the event omits it.
   const { read, ...alarm } = convertToAlarm(record);
-  events.emit('feed.publish', { deviceId: alarm.deviceId }, { type: 'alarm.updated', alarm });
+  events.emit('feed.publish', audience, { type: 'alarm.updated', alarm });
 }

@@ -55,6 +55,18 @@ export function findVisibleAlarm(
   );
 }
 
+/** Returns the users whose visible history includes the alarm. */
+export async function listViewerIds(
+  database: Queryable,
+  { deviceId, occurredAt }: AlarmRecord,
+): Promise<string[]> {
+  const rows = await database.queryRows<{ id: string }>(
+    'SELECT user_id AS id FROM device_assignments WHERE device_id = $1 AND history_from <= $2',
+    [deviceId, occurredAt],
+  );
+  return rows.map(({ id }) => id);
+}
+
 export async function finishCapture(database: Queryable, alarmId: string): Promise<void> {
   await database.queryRows('UPDATE alarms SET capturing = false WHERE id = $1', [alarmId]);
 }

@@ -42,7 +42,7 @@ export function addAlarmRoutes(context: ServerContext): void {
   routes.addRoute(endpoints.markAlarmRead, async ({ session: { userId }, params: { alarmId } }) => {
     await requireAlarm(userId, alarmId);
     await insertAlarmRead(database, userId, alarmId);
-    events.emit('feed.publish', { userId }, { type: 'alarm.read', alarmId });
+    events.emit('feed.publish', { userIds: [userId] }, { type: 'alarm.read', alarmId });
   });
 
   routes.addRoute(endpoints.deleteAlarm, async ({ session, params: { alarmId } }) => {

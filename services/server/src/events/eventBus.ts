@@ -4,7 +4,7 @@ import type { Device, FeedEvent, StorageStatus } from '@tiltwatch/contracts';
 /** Who receives a feed event. Every given field must match, so an empty audience is everyone. */
 export interface Audience {
   deviceId?: string;
-  userId?: string;
+  userIds?: string[];
   sessionId?: string;
 }
 

@@ -43,11 +43,11 @@ export function createFeedConnection(socket: WebSocket, session: Session) {
     sendMessage,
     isReady: () => access !== null,
 
-    isInAudience({ deviceId, userId, sessionId }: Audience): boolean {
+    isInAudience({ deviceId, userIds, sessionId }: Audience): boolean {
       return (
         access !== null &&
         (deviceId === undefined || access.cameras.has(deviceId)) &&
-        (userId === undefined || userId === session.userId) &&
+        (userIds === undefined || userIds.includes(session.userId)) &&
         (sessionId === undefined || sessionId === session.id)
       );
     },

@@ -131,3 +131,17 @@ test('a deletion reaches every user of the device', async () => {
   await expect.poll(() => feed.getEvents('alarm.deleted')).toMatchObject([{ alarmId }]);
   expect(await listAlarmIds(gateUser)).toEqual([]);
 });
+
+test('the feed carries no update of an alarm from before history_from', async () => {
+  const scanningUser = await server.addUser();
+  await assignDevices(database, scanningUser.userId, [gateId], getPastDate(10));
+  const alarmId = await seedAlarm(server, { deviceId: gateId, occurredAt: getPastDate(20) });
+  const [feed, scanningFeed] = [await user.api.openFeed(), await scanningUser.api.openFeed()];
+
+  server.context.events.emit('alarm.frameDeleted', alarmId);
+  await expect.poll(() => feed.getEvents('alarm.updated')).toHaveLength(1);
+  scanningFeed.socket.close();
+  await scanningFeed.closeCode;
+
+  expect(scanningFeed.getEvents('alarm.updated')).toEqual([]);
+});
