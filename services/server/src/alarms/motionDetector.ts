@@ -1,5 +1,6 @@
 import type { CameraEvent } from '../cameras/cameraDriver';
 import type { Clock, Timer } from '../runtime/clock';
+import { recordActiveSource, type ActiveSources } from './activeSources';
 
 /** Motion that resumes within this time belongs to the same episode. */
 export const MOTION_DEBOUNCE_MS = 5000;
@@ -15,8 +16,7 @@ export type SourceReport = Pick<
 
 /** Calls `raiseAlarm` once for each episode of motion that the camera's own movement did not cause. */
 export function createMotionDetector(clock: Clock, raiseAlarm: () => void) {
-  /** The time of each active source's last report. */
-  const activeSources = new Map<string, number>();
+  const activeSources: ActiveSources = new Map();
   let lastInactiveAtMs = -Infinity;
   let hasEpisodeAlarm = false;
   let cameraState: 'stationary' | 'moving' | 'settling' = 'stationary';
@@ -44,7 +44,7 @@ export function createMotionDetector(clock: Clock, raiseAlarm: () => void) {
     const isNewEpisode =
       activeSources.size === 0 && clock.now() - lastInactiveAtMs >= MOTION_DEBOUNCE_MS;
     if (isNewEpisode) hasEpisodeAlarm = false;
-    activeSources.set(sourceId, clock.now());
+    recordActiveSource(activeSources, sourceId, clock.now());
     if (!initial) raiseAlarmIfDue();
   }
 

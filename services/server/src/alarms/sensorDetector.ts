@@ -1,4 +1,5 @@
 import type { Clock } from '../runtime/clock';
+import { recordActiveSource, type ActiveSources } from './activeSources';
 import type { SourceReport } from './motionDetector';
 
 /** Some cameras repeat "active" while an input stays closed. After this silence it is a new alarm. */
@@ -6,8 +7,7 @@ export const SENSOR_REPEAT_TIMEOUT_MS = 5000;
 
 /** Calls `raiseAlarm` for each activation of an input, with no debounce. */
 export function createSensorDetector(clock: Clock, raiseAlarm: () => void) {
-  /** The time of each active source's last report. */
-  const activeSources = new Map<string, number>();
+  const activeSources: ActiveSources = new Map();
 
   function handleReport({ sourceId, active, initial }: SourceReport): void {
     if (!active || initial) {
@@ -15,7 +15,7 @@ export function createSensorDetector(clock: Clock, raiseAlarm: () => void) {
       return;
     }
     const previousReportAtMs = activeSources.get(sourceId) ?? -Infinity;
-    activeSources.set(sourceId, clock.now());
+    recordActiveSource(activeSources, sourceId, clock.now());
     if (clock.now() - previousReportAtMs >= SENSOR_REPEAT_TIMEOUT_MS) raiseAlarm();
   }
 
