@@ -19,3 +19,6 @@ export function hasCapability(
 ): boolean {
   return device.capabilities.includes(capability);
 }
+
+/** There is no capability for snapshots alone: every camera that has them has `timelapse`. */
+export const SNAPSHOT_CAPABILITY: Capability = 'timelapse';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { urlToHttpOptions } from 'node:url';
-import { hasCapability } from '@tiltwatch/contracts';
+import { hasCapability, SNAPSHOT_CAPABILITY } from '@tiltwatch/contracts';
 import type { CameraDescription, CameraDriver } from '../cameras/cameraDriver';
 import { isCameraError } from '../cameras/cameraError';
 import { createCameraDriver } from '../cameras/connectCamera';
@@ -47,7 +47,7 @@ const checkEvents: Check = async (driver) => {
 function selectChecks(description: CameraDescription): Record<string, Check> {
   return {
     'RTSP port': checkStream,
-    ...(hasCapability(description, 'timelapse') && { Snapshot: checkSnapshot }),
+    ...(hasCapability(description, SNAPSHOT_CAPABILITY) && { Snapshot: checkSnapshot }),
     ...(hasCapability(description, 'ptz') && { PTZ: checkPtz }),
     ...(description.alarmTypes.length > 0 && { Alarms: checkEvents }),
   };

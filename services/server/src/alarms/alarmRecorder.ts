@@ -31,8 +31,7 @@ export function createAlarmRecorder(services: CoreServices) {
       deviceId: camera.id,
       type,
       occurredAt: new Date(clock.now()),
-      // The `timelapse` capability means that the camera has snapshots.
-      capturing: camera.hasCapability('timelapse'),
+      capturing: camera.hasSnapshots,
       shouldNotify: type === 'sensor' || camera.isWithinWorkingHours(),
     };
     const alarmInsert = runExclusively(() => storeAndPublish(newAlarm, camera.record.name));

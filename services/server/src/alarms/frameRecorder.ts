@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-import { isCameraError } from '../cameras/cameraError';
 import { isConstraintViolation } from '../database/database';
 import type { Camera } from '../devices/camera';
 import { savePhoto } from '../media/photoStore';
@@ -26,16 +25,12 @@ export function createFrameRecorder(services: CoreServices) {
   /** Returns null if the snapshot fails or the buffer is full. */
   async function takeFrame(camera: Camera): Promise<Frame | null> {
     const takenAt = new Date(clock.now());
-    try {
-      const jpeg = await camera.driver.takeSnapshot(camera.tasks.signal);
-      if (bufferedBytes + jpeg.length > MAX_BUFFERED_BYTES) return null;
-      bufferedBytes += jpeg.length;
-      return { jpeg, takenAt };
-    } catch (error) {
-      if (!isCameraError(error)) throw error;
-      camera.logger.debug({ kind: error.kind, reason: error.message }, 'Alarm snapshot failed');
-      return null;
-    }
+    const jpeg = await camera.ignoreCameraError('take alarm frame', () =>
+      camera.driver.takeSnapshot(camera.tasks.signal),
+    );
+    if (!jpeg || bufferedBytes + jpeg.length > MAX_BUFFERED_BYTES) return null;
+    bufferedBytes += jpeg.length;
+    return { jpeg, takenAt };
   }
 
   /** Never rejects: an alarm stands without its frames, also when the disk is full. */

@@ -4,6 +4,7 @@ import {
   endpoints,
   hasCapability,
   isWithinWorkingHours,
+  SNAPSHOT_CAPABILITY,
   type Capability,
   type Device,
 } from '@tiltwatch/contracts';
@@ -60,6 +61,10 @@ export class Camera {
 
   get timeZone(): string {
     return this.record.timeZone ?? SERVER_TIME_ZONE;
+  }
+
+  get hasSnapshots(): boolean {
+    return this.hasCapability(SNAPSHOT_CAPABILITY);
   }
 
   hasCapability(capability: Capability): boolean {
@@ -126,6 +131,29 @@ export class Camera {
         this.logger.warn({ kind: error.kind, reason: error.message }, 'Status check failed');
       return false;
     }
+  }
+
+  /** For optional work. Logs a `CameraError` under `taskName`, and returns null in its place. */
+  async ignoreCameraError<Value>(
+    taskName: string,
+    task: () => Promise<Value>,
+  ): Promise<Value | null> {
+    try {
+      return await task();
+    } catch (error) {
+      if (!isCameraError(error)) throw error;
+      this.logger.debug(
+        { task: taskName, kind: error.kind, reason: error.message },
+        'Camera call failed',
+      );
+      return null;
+    }
+  }
+
+  /** Returns null if the camera has no snapshots, or must be left alone. */
+  async takeBackgroundSnapshot(): Promise<Buffer | null> {
+    if (!this.hasSnapshots || !(await this.allowsBackgroundWork())) return null;
+    return this.driver.takeSnapshot(this.tasks.signal);
   }
 
   async saveThumbnail(snapshot: Buffer): Promise<void> {

@@ -5,7 +5,7 @@ import { applyJitter } from '../runtime/clock';
 import { coalesceCalls } from '../runtime/coalesceCalls';
 import type { ServerContext } from '../serverContext';
 import { createLastKnownValue } from './lastKnownValue';
-import { ignoreCameraError, waitForOptionalRead } from './optionalRead';
+import { waitForOptionalRead } from './optionalRead';
 
 const MAX_AGE_MS = 60 * 60_000;
 const EXPIRY_CHECK_INTERVAL_MS = 60_000;
@@ -48,7 +48,7 @@ export function createSettingsWorker(
 
   const refreshIfExpired = coalesceCalls(async () => {
     if (clock.now() >= expiresAtMs && (await camera.allowsBackgroundWork()))
-      await ignoreCameraError(camera, settings.refreshValue());
+      await camera.ignoreCameraError('refresh settings', settings.refreshValue);
   });
   const getIntervalMs = () => applyJitter(EXPIRY_CHECK_INTERVAL_MS);
   camera.tasks.repeatTask('refresh settings', getIntervalMs, refreshIfExpired);

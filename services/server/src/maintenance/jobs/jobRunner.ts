@@ -4,7 +4,6 @@ import type { Camera } from '../../devices/camera';
 import { sleep } from '../../runtime/clock';
 import { coalesceCalls } from '../../runtime/coalesceCalls';
 import type { ServerContext } from '../../serverContext';
-import { ignoreCameraError } from '../optionalRead';
 import { firmwareProcedure } from './firmwareProcedure';
 import { formatProcedure } from './formatProcedure';
 import {
@@ -110,7 +109,9 @@ export class JobRunner implements JobRun {
     const { camera, procedure } = this;
     const { signal } = camera.tasks;
     while (!signal.aborted) {
-      const result = await ignoreCameraError(camera, procedure.checkProgress(this));
+      const result = await camera.ignoreCameraError('check job progress', () =>
+        procedure.checkProgress(this),
+      );
       if (result) return result;
       if (this.hasTimedOut()) return createFailure(procedure.getTimeoutMessage(this));
       await sleep(this.context.clock, procedure.pollIntervalMs, signal);
