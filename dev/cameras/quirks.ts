@@ -28,6 +28,7 @@ export interface Quirks {
   presetTokenFormat?: 'padded' | 'zeroBased' | 'decimal' | 'uuid';
   /** Refuses a name with any character other than ASCII letters, digits, `_` and `-`. */
   refusesSpecialPresetNames?: boolean;
+  ignoresPresetNames?: boolean;
   refusesSetPresetWhileMoving?: boolean;
   homePosition?: 'missing' | 'fixed';
 

@@ -47,6 +47,10 @@ export async function startSimulatedCamera(
     isMoving: () => motor.isMoving(),
     getCommandedVelocity: () => motor.getCommandedVelocity(),
     getPresets: () => structuredClone(camera.stored.presets),
+    setPreset(preset) {
+      camera.removePreset(preset.token);
+      camera.updateStoredState({ presets: [...camera.stored.presets, preset] });
+    },
     removePreset: (token) => camera.removePreset(token),
 
     getRequests: (operation) =>

@@ -150,6 +150,8 @@ export interface SimulatedCamera {
   /** The continuous move in force. It is zero as soon as a stop or the move timeout applies. */
   getCommandedVelocity(): PtzVector;
   getPresets(): SimulatedPreset[];
+  /** Saves a preset as another client would. */
+  setPreset(preset: SimulatedPreset): void;
   /** Removes a preset as another client would. */
   removePreset(token: string): void;
 

@@ -88,7 +88,8 @@ export const presetOperations: Operations = {
       requestedToken === undefined
         ? requireFreeSlot(camera)
         : requireUsedSlot(camera, requestedToken);
-    const name = parameters.readText('PresetName') ?? preset?.name ?? `Preset${number}`;
+    const givenName = quirks.ignoresPresetNames ? undefined : parameters.readText('PresetName');
+    const name = givenName ?? preset?.name ?? `Preset${number}`;
     if (quirks.refusesSpecialPresetNames && !/^[\w-]+$/.test(name)) {
       throw createArgumentFault('InvalidPresetName', 'The preset name has invalid characters');
     }

@@ -27,6 +27,13 @@ CREATE TABLE free_preset_tokens (
   PRIMARY KEY (device_id, camera_token)
 );
 
+-- Whether the camera listed the last saved preset under its generated name. If so, a slot with
+-- any other name has been taken by another client.
+CREATE TABLE preset_name_support (
+  device_id uuid PRIMARY KEY REFERENCES devices ON DELETE CASCADE,
+  keeps_names boolean NOT NULL
+);
+
 CREATE TABLE tours (
   device_id uuid PRIMARY KEY REFERENCES devices ON DELETE CASCADE,
   running boolean NOT NULL,

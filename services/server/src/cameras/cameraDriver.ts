@@ -24,7 +24,7 @@ export interface CameraDescription {
   model: string;
   serialNumber: string;
   firmwareVersion: string;
-  /** Only what this driver can carry out. `timelapse` means that it has snapshots. */
+  /** Only what this driver can carry out. */
   capabilities: Capability[];
   alarmTypes: AlarmType[];
   relayTokens: string[];
@@ -143,6 +143,8 @@ export interface CameraDriver {
   getPtzStatus(): Promise<PtzStatus>;
   /** Saves the position, over `token` if one is given. Returns the token that the camera chose. */
   savePreset(token: string | null): Promise<string>;
+  /** Lists the presets that still have a name from `savePreset`: none, if the camera keeps no names. */
+  listOwnPresetTokens(): Promise<string[]>;
   /** Resolves once the camera has accepted the command, which is before it arrives. */
   goToPreset(token: string): Promise<void>;
 

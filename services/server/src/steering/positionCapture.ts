@@ -4,7 +4,8 @@ import { resizeJpeg } from '../devices/thumbnails';
 import type { ImageKey } from '../runtime/imageStore';
 import type { CoreServices } from '../serverContext';
 import { readPtzStatus, waitUntilSettled } from './arrival';
-import { deleteFreeTokens, listFreeTokens, type PresetRecord } from './presetQueries';
+import type { PresetRecord } from './presetQueries';
+import { probeNameSupport, saveToSlot } from './presetSlots';
 
 const SETTLE_TIMEOUT_MS = 5000;
 const THUMBNAIL_WIDTH = 320;
@@ -16,37 +17,19 @@ export function getPresetThumbnailKey({
   return { deviceId, fileName: `presets/${id}.jpg` };
 }
 
-/** Tries the point's own slot, then our freed slots, and last lets the camera choose a new one. */
-async function saveToSlot(
-  { database }: CoreServices,
-  camera: Camera,
-  ownToken: string | null,
-): Promise<string> {
-  const freeTokens = await listFreeTokens(database, camera.id);
-  for (const token of ownToken === null ? freeTokens : [ownToken, ...freeTokens]) {
-    try {
-      return await camera.driver.savePreset(token);
-    } catch (error) {
-      if (!isCameraError(error, 'preset_missing')) throw error;
-      await deleteFreeTokens(database, camera.id, [token]);
-    }
-  }
-  return camera.driver.savePreset(null);
-}
-
 async function saveWhenSettled(
-  services: CoreServices,
+  { database, clock }: CoreServices,
   camera: Camera,
-  ownToken: string | null,
+  pointToken: string | null,
 ): Promise<string> {
   try {
     const { moving } = await readPtzStatus(camera.driver);
-    if (moving === false) return await saveToSlot(services, camera, ownToken);
+    if (moving === false) return await saveToSlot(database, camera, pointToken);
   } catch (error) {
     if (!isCameraError(error, 'busy')) throw error;
   }
-  await waitUntilSettled(camera.driver, services.clock, SETTLE_TIMEOUT_MS, camera.tasks.signal);
-  return saveToSlot(services, camera, ownToken);
+  await waitUntilSettled(camera.driver, clock, SETTLE_TIMEOUT_MS, camera.tasks.signal);
+  return saveToSlot(database, camera, pointToken);
 }
 
 /** Returns whether it succeeded. A point is still useful without its picture. */
@@ -78,7 +61,7 @@ export async function capturePosition(
   preset: Pick<PresetRecord, 'id' | 'cameraToken'>,
 ) {
   const cameraToken = await saveWhenSettled(services, camera, preset.cameraToken);
-  const hasThumbnail =
-    camera.hasCapability('timelapse') && (await saveThumbnail(services, camera, preset.id));
+  const hasThumbnail = camera.hasSnapshots && (await saveThumbnail(services, camera, preset.id));
+  await probeNameSupport(services.database, camera, cameraToken);
   return { cameraToken, hasThumbnail, savedAt: new Date(services.clock.now()) };
 }

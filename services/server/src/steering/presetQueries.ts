@@ -69,3 +69,23 @@ export async function deleteFreeTokens(
     [deviceId, tokens],
   );
 }
+
+export async function keepsPresetNames(database: Queryable, deviceId: string): Promise<boolean> {
+  const row = await database.queryRow(
+    'SELECT FROM preset_name_support WHERE device_id = $1 AND keeps_names',
+    [deviceId],
+  );
+  return row !== null;
+}
+
+export async function savePresetNameSupport(
+  database: Queryable,
+  deviceId: string,
+  keepsNames: boolean,
+): Promise<void> {
+  await database.queryRows(
+    `INSERT INTO preset_name_support (device_id, keeps_names) VALUES ($1, $2)
+     ON CONFLICT (device_id) DO UPDATE SET keeps_names = $2`,
+    [deviceId, keepsNames],
+  );
+}

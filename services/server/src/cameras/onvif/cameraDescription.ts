@@ -1,5 +1,6 @@
-import type { Capability } from '@tiltwatch/contracts';
+import { SNAPSHOT_CAPABILITY, type Capability } from '@tiltwatch/contracts';
 import type { CameraDescription } from '../cameraDriver';
+import { isStorableToken } from '../cameraText';
 import type { Discovery } from './discovery';
 import { getAlarmTypes } from './eventService';
 import type { RelayOutputs } from './relayOutputs';
@@ -25,13 +26,13 @@ export async function describeCamera(
   if (discovery.ptz?.zoomVelocitySpace) capabilities.push('zoom');
   if (await talk.probeSupport(discovery)) capabilities.push('talk');
   capabilities.push(...outputNames);
-  if (await snapshots.probeSupport()) capabilities.push('timelapse');
+  if (await snapshots.probeSupport()) capabilities.push(SNAPSHOT_CAPABILITY);
 
   return {
     ...discovery.deviceInformation,
     capabilities,
     alarmTypes: await getAlarmTypes(soap, discovery),
-    relayTokens,
+    relayTokens: relayTokens.filter(isStorableToken),
     canUpdateFirmware: false,
   };
 }

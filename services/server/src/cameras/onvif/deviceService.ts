@@ -1,4 +1,5 @@
 import type { CameraDescription } from '../cameraDriver';
+import { sanitizeText } from '../cameraText';
 import type { SoapClient } from './soapClient';
 import type { SoapEndpoint } from './soapRequest';
 import { ignoreRefusal } from './soapResponse';
@@ -74,11 +75,12 @@ export async function getServiceEndpoints(soap: SoapClient): Promise<ServiceEndp
 
 export async function getDeviceInformation(soap: SoapClient): Promise<DeviceInformation> {
   const response = await soap.callOperation(soap.deviceEndpoint, 'GetDeviceInformation');
+  const readField = (name: string) => sanitizeText(findText(response, name) ?? '');
   return {
-    manufacturer: findText(response, 'Manufacturer') ?? '',
-    model: findText(response, 'Model') ?? '',
-    serialNumber: findText(response, 'SerialNumber') ?? '',
-    firmwareVersion: findText(response, 'FirmwareVersion') ?? '',
+    manufacturer: readField('Manufacturer'),
+    model: readField('Model'),
+    serialNumber: readField('SerialNumber'),
+    firmwareVersion: readField('FirmwareVersion'),
   };
 }
 

@@ -1,4 +1,5 @@
 import { CameraError } from '../cameraError';
+import { sanitizeText } from '../cameraText';
 import type { MediaProfile } from './mediaProfiles';
 import { getConfiguration, setConfiguration } from './mediaService';
 import type { Setting } from './setting';
@@ -18,7 +19,9 @@ import { normalizeInRange, parseNumber, parseRange } from './xmlValues';
 const FLIP_DEGREE = '180';
 
 function formatResolution(resolution: XmlElement): string {
-  return `${requireElement(resolution, 'Width').text}x${requireElement(resolution, 'Height').text}`;
+  const width = requireElement(resolution, 'Width').text;
+  const height = requireElement(resolution, 'Height').text;
+  return sanitizeText(`${width}x${height}`);
 }
 
 export async function loadResolution(

@@ -1,15 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import { CameraError } from '../cameraError';
+import { isStorableToken } from '../cameraText';
 import type { Discovery } from './discovery';
 import { callPtzOperation } from './ptzService';
-import type { SoapClient } from './soapClient';
-import { findText } from './xml';
+import { LARGE_REPLY_OPTIONS, type SoapClient } from './soapClient';
+import { ignoreRefusal } from './soapResponse';
+import { findElements, findText } from './xml';
 
 /** These Hikvision preset numbers run commands. Number 94 reboots the camera. */
 const HIKVISION_COMMAND_SLOTS = [
   { min: 33, max: 44 },
   { min: 92, max: 105 },
 ];
+const GENERATED_NAME = /^TW[\da-f]{8}$/i;
 
 function isCommandSlot({ deviceInformation }: Discovery, token: string): boolean {
   const slot = Number(token);
@@ -38,8 +41,8 @@ export async function savePreset(
     PresetToken: token ?? undefined,
   });
   const savedToken = findText(response, 'PresetToken') || token;
-  if (savedToken === null) {
-    throw new CameraError('bad_reply', "The camera's reply to SetPreset has no PresetToken.");
+  if (savedToken === null || !isStorableToken(savedToken)) {
+    throw new CameraError('bad_reply', "The camera's reply to SetPreset has no valid PresetToken.");
   }
   if (isCommandSlot(discovery, savedToken)) {
     throw new CameraError(
@@ -48,6 +51,18 @@ export async function savePreset(
     );
   }
   return savedToken;
+}
+
+export async function listOwnPresetTokens(
+  soap: SoapClient,
+  discovery: Discovery,
+): Promise<string[]> {
+  const response = await ignoreRefusal(
+    callPtzOperation(soap, discovery, 'GetPresets', {}, LARGE_REPLY_OPTIONS),
+  );
+  return findElements(response, 'Preset')
+    .filter((preset) => GENERATED_NAME.test(findText(preset, 'Name') ?? ''))
+    .flatMap(({ attributes }) => attributes.token ?? []);
 }
 
 export async function goToPreset(

@@ -4,7 +4,7 @@ import { isCameraError, requireFeature } from '../cameraError';
 import type { Discovery } from './discovery';
 import type { PtzConfiguration } from './ptzConfiguration';
 import { createVelocityElements } from './ptzVelocity';
-import type { SoapClient } from './soapClient';
+import type { SoapClient, SoapOptions } from './soapClient';
 import type { SoapParameters } from './soapRequest';
 import { isRefusal } from './soapResponse';
 import { findElement, findText, type XmlElement } from './xml';
@@ -22,11 +22,11 @@ export function callPtzOperation(
   discovery: Discovery,
   operation: string,
   parameters: SoapParameters = {},
-  signal?: AbortSignal,
+  options?: SoapOptions,
 ): Promise<XmlElement> {
   const { endpoint, profileToken } = requirePtz(discovery);
   const allParameters = { ProfileToken: profileToken, ...parameters };
-  return soap.callOperation(endpoint, operation, allParameters, { signal });
+  return soap.callOperation(endpoint, operation, allParameters, options);
 }
 
 export async function startMove(
@@ -41,7 +41,7 @@ export async function startMove(
       Velocity: createVelocityElements(ptz, velocity),
       Timeout: timeoutMs === null ? undefined : formatDuration(timeoutMs),
     };
-    return callPtzOperation(soap, discovery, 'ContinuousMove', parameters, signal);
+    return callPtzOperation(soap, discovery, 'ContinuousMove', parameters, { signal });
   };
 
   try {
@@ -68,8 +68,8 @@ export async function stopMove(
   };
   const zeroVelocity = createVelocityElements(ptz, ZERO_VELOCITY);
   const results = await Promise.allSettled([
-    callPtzOperation(soap, discovery, 'Stop', axes, signal),
-    callPtzOperation(soap, discovery, 'ContinuousMove', { Velocity: zeroVelocity }, signal),
+    callPtzOperation(soap, discovery, 'Stop', axes, { signal }),
+    callPtzOperation(soap, discovery, 'ContinuousMove', { Velocity: zeroVelocity }, { signal }),
   ]);
   const errors = results
     .filter((result) => result.status === 'rejected')

@@ -18,7 +18,7 @@ const DEFAULT_TIMEOUT_MS = 5000;
 /** Parsing XML blocks the event loop, so the size limits are tight. */
 const DEFAULT_MAX_BYTES = 128 * 1024;
 
-/** For replies that grow with a recorder's channel count. */
+/** For replies that grow with the number of channels or presets. */
 export const LARGE_REPLY_OPTIONS = { timeoutMs: 10_000, maxBytes: 512 * 1024 };
 
 export interface SoapOptions {
@@ -84,16 +84,17 @@ export function createSoapClient(
 
   const sendEnvelope: SoapCall = async (endpoint, operation, parameters = {}, options = {}) => {
     const { action = `${endpoint.namespace}/${operation}`, headers = [] } = options;
+    const maxBytes = options.maxBytes ?? DEFAULT_MAX_BYTES;
     const response = await http.sendRequest({
       method: 'POST',
       path: endpoint.path,
       headers: { 'Content-Type': `application/soap+xml; charset=utf-8; action="${action}"` },
       body: buildEnvelope(endpoint.namespace, operation, parameters, headers),
       timeoutMs: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
-      maxBytes: options.maxBytes ?? DEFAULT_MAX_BYTES,
+      maxBytes,
       signal: options.signal,
     });
-    return parseSoapResponse(response, operation);
+    return parseSoapResponse(response, operation, maxBytes);
   };
 
   const sendSignedEnvelope: SoapCall = (endpoint, operation, parameters, options) => {

@@ -1,5 +1,6 @@
 import { CameraError, type CameraErrorKind, isCameraError } from '../cameraError';
 import type { CameraResponse } from '../cameraHttp';
+import { sanitizeText } from '../cameraText';
 import {
   findElement,
   findText,
@@ -10,6 +11,10 @@ import {
 } from './xml';
 
 const MAX_FAULT_LENGTH = 200;
+/** The density of real replies. */
+const BYTES_PER_XML_TOKEN = 16;
+/** Matches at least once for each tag, attribute and entity. */
+const XML_TOKEN = /[<=&]|\s[^\s<]/;
 const ENVELOPE_START = /<([\w.-]+:)?Envelope[\s>]/;
 const ENVELOPE_END = /<\/([\w.-]+:)?Envelope\s*>/;
 
@@ -50,16 +55,26 @@ function parseFault(fault: XmlElement, operation: string): SoapFaultError {
     codes.push(stripPrefix(findText(code, 'Value') ?? ''));
   }
   const reason = findText(fault, 'Reason/Text') ?? findText(fault, 'faultstring') ?? '';
-  const detail = `${codes.join('/')} ${reason}`.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  const detail = `${codes.join('/')} ${reason}`.replace(/\s+/g, ' ').trim();
   const kind = FAULT_KINDS.find(([pattern]) => pattern.test(detail))?.[1] ?? 'refused';
-  const message = `The camera refused ${operation}: ${detail.slice(0, MAX_FAULT_LENGTH)}`;
+  const message = `The camera refused ${operation}: ${sanitizeText(detail, MAX_FAULT_LENGTH)}`;
   return new SoapFaultError(kind, message, codes);
+}
+
+/** Parsing blocks the event loop for a time that depends on the token count, not on the size. */
+function assertTokenCount(xml: string, operation: string, maxTokenCount: number): void {
+  if (xml.split(XML_TOKEN, maxTokenCount + 1).length <= maxTokenCount) return;
+  throw new CameraError(
+    'bad_reply',
+    `The camera's reply to ${operation} has ${maxTokenCount} or more XML tokens.`,
+  );
 }
 
 /** Returns the operation's response element, or throws the camera's fault. */
 export function parseSoapResponse(
   { statusCode, body }: CameraResponse<Buffer>,
   operation: string,
+  maxBytes: number,
 ): XmlElement {
   const xml = body.toString();
   if (statusCode === 401 || !ENVELOPE_START.test(xml)) {
@@ -72,6 +87,7 @@ export function parseSoapResponse(
   if (!ENVELOPE_END.test(xml)) {
     throw new CameraError('bad_reply', `The camera's reply to ${operation} is truncated.`);
   }
+  assertTokenCount(xml, operation, maxBytes / BYTES_PER_XML_TOKEN);
   const envelope = parseXml(xml);
   const fault = findElement(envelope, 'Body/Fault');
   if (fault) throw parseFault(fault, operation);

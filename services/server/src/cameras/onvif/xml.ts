@@ -30,6 +30,8 @@ const parser = new XMLParser({
   parseTagValue: false,
   ignoreDeclaration: true,
   ignorePiTags: true,
+  // Otherwise the parser builds a path string for each node, which is slow in a deep document.
+  jPath: false,
   entityDecoder: new EntityDecoder({ numericAllowed: true }),
 });
 

@@ -1,5 +1,6 @@
 import type { Capability } from '@tiltwatch/contracts';
 import type { CameraDescription } from '../cameraDriver';
+import { sanitizeText } from '../cameraText';
 import { getOnlineChannel } from './channels';
 import type { ReolinkContext } from './reolinkContext';
 
@@ -19,7 +20,7 @@ export async function fetchDescription(context: ReolinkContext): Promise<CameraD
   return {
     ...description,
     // On a hub, ONVIF reports the hub's model.
-    model: channel.typeInfo || description.model,
+    model: sanitizeText(channel.typeInfo ?? '') || description.model,
     capabilities: [...capabilities],
     canUpdateFirmware: abilities.canUpdateFirmware,
   };

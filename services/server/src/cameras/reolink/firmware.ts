@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { FirmwareDriver } from '../cameraDriver';
+import { sanitizeText } from '../cameraText';
 import type { ReolinkClient } from './reolinkClient';
 import { acknowledgementSchema, ignoreRejectedCommand } from './reolinkRequest';
 
@@ -22,7 +23,7 @@ export function createFirmware(client: ReolinkClient): FirmwareDriver {
         timeoutMs: UPDATE_SERVER_TIMEOUT_MS,
       });
       if (!newFirmware) return null;
-      return typeof newFirmware === 'string' ? newFirmware : UNNAMED_VERSION;
+      return typeof newFirmware === 'string' ? sanitizeText(newFirmware) : UNNAMED_VERSION;
     },
     async startUpdate() {
       await client.sendCommand({

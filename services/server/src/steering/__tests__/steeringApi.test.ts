@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PATROL } from '@tiltwatch/contracts';
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 import { createManualClock } from '../../../../../test/support/manualClock';
 import { startTestServer } from '../../../../../test/support/testServer';
 
@@ -12,6 +12,7 @@ afterEach(() => server.removeDevices());
 afterAll(() => server.close());
 
 const STOPPED = { pan: 0, tilt: 0, zoom: 0 };
+const FOREIGN_PRESET = { token: '1', name: 'Preset 1', position: { pan: 1, tilt: 1, zoom: 1 } };
 
 /** Polls `read` while the clock runs, in steps that are short beside the driver's deadlines. */
 const pollWhileAdvancing = (read) =>
@@ -80,6 +81,30 @@ describe('moving', () => {
     const { camera, sendMove } = await addCamera({ quirks: { ignoresMoveTimeout: true } });
     await sendMove();
     await server.restart(() => expect(camera.getCommandedVelocity()).toEqual(STOPPED));
+  });
+
+  test('a move that passes its access check during shutdown is dropped', async () => {
+    const { sendMove } = await addCamera();
+    const { database, events } = server.context;
+    const handleMotionChange = vi.fn();
+    events.on('steering.motionChanged', handleMotionChange);
+    const listBlockedChecks = () =>
+      database.queryRows(
+        `SELECT FROM pg_stat_activity WHERE datname = current_database()
+         AND wait_event_type = 'Lock' AND query LIKE '%user_id = $1 AND device_id = $2'`,
+      );
+
+    const { restart } = await database.runTransaction(async (transaction) => {
+      await transaction.queryRows('LOCK device_assignments');
+      const move = sendMove();
+      await expect.poll(listBlockedChecks).toHaveLength(1);
+      const restart = server.restart();
+      await expect(move).rejects.toThrow();
+      return { restart };
+    });
+    await restart;
+
+    expect(handleMotionChange).not.toHaveBeenCalled();
   });
 
   test('a pan never reaches a camera that only zooms', async () => {
@@ -169,6 +194,31 @@ describe('presets', () => {
     await api.delete(`${path}/presets/${(await savePreset('A')).id}`);
     expect(await savePreset('B')).toMatchObject({ name: 'B', lost: false });
     expect(camera.getRequests('RemovePreset')).toEqual([]);
+  });
+
+  test("a new point leaves another client's preset in a freed slot alone", async () => {
+    const { camera, path, savePreset } = await addCamera();
+    await api.delete(`${path}/presets/${(await savePreset('A')).id}`);
+    camera.setPreset(FOREIGN_PRESET);
+    await savePreset('B');
+    expect(camera.getPresets()).toMatchObject([FOREIGN_PRESET, { token: '2' }]);
+  });
+
+  test("an updated point leaves another client's preset in its slot alone", async () => {
+    const { camera, path, savePreset } = await addCamera({
+      quirks: { listsEmptyPresetSlots: true },
+    });
+    const { id } = await savePreset('A');
+    camera.setPreset(FOREIGN_PRESET);
+    await api.post(`${path}/presets/${id}/position`);
+    expect(camera.getPresets()).toMatchObject([FOREIGN_PRESET, { token: '2' }]);
+  });
+
+  test('a slot is reused on a camera that keeps no preset names', async () => {
+    const { camera, savePreset } = await addCamera({ quirks: { ignoresPresetNames: true } });
+    await savePreset('Home', -0.5, 'home');
+    await savePreset('Home', 0.5, 'home');
+    expect(camera.getPresets()).toMatchObject([{ name: 'Preset1', position: { pan: 0.5 } }]);
   });
 
   test('a point is lost when a reset camera gives its token to a new one', async () => {

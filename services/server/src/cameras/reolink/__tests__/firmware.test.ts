@@ -6,6 +6,7 @@ describe('firmware', () => {
     [0, null],
     [1, 'Latest'],
     ['v3.2.0', 'v3.2.0'],
+    ['v3.2.0\u0000\ud800', 'v3.2.0'],
   ])('maps newFirmware %j to the available version %j', async (newFirmware, expectedVersion) => {
     const { driver } = await connectToFixedReplies({ CheckFirmware: { newFirmware } });
 
