@@ -9,6 +9,7 @@ import type { ServerContext } from '../serverContext';
 import { createMediaMtxClient, getPathName } from './mediaMtxClient';
 import { startPathSync } from './pathSync';
 import { serveStream } from './serveStream';
+import { waitForSourceActivity } from './sourceActivity';
 import type { OpenStream, StreamRegistry } from './streamRegistry';
 import { startWhepSessions } from './whepSessions';
 
@@ -84,8 +85,13 @@ export function startVideo(
     if (!HLS_FILE_NAME.test(fileName)) throw new ApiError('not_found', 'No such HLS file.');
 
     return serveStream(stream, response, async (signal) => {
-      if (fileName === HLS_INDEX_FILE) await getPath(stream.camera.id).applySettings();
-      const path = `/${getPathName(stream.camera.id)}/${fileName}?${new URLSearchParams(query)}`;
+      const pathName = getPathName(stream.camera.id);
+      if (fileName === HLS_INDEX_FILE) {
+        await getPath(stream.camera.id).applySettings();
+        // MediaMTX keeps a stalled camera's last segments, which a new player would show as live.
+        await waitForSourceActivity(client, clock, pathName, signal);
+      }
+      const path = `/${pathName}/${fileName}?${new URLSearchParams(query)}`;
       const reply = await client.requireReply('hls', path, { timeoutMs: HLS_TIMEOUT_MS, signal });
       response.type(String(reply.headers['content-type']));
       await pipeline(reply.body, response);

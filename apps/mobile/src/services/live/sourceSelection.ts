@@ -1,6 +1,6 @@
 import type { SourceKind } from '@tiltwatch/contracts';
 
-const VIDEO_TIMEOUTS_MS = { webrtc: 8000, hls: 15_000 };
+const VIDEO_TIMEOUTS_MS = { webrtc: 8000, hls: 30_000 };
 /** With no stills to show meanwhile, HLS needs the rest of the first-frame timeout. */
 const WEBRTC_TIMEOUT_WITHOUT_STILLS_MS = 5000;
 const VIDEO_RETRY_DELAY_MS = 10_000;

@@ -73,6 +73,16 @@ describe('sources', () => {
     expect([...server.logLines, ...mediaMtx.logLines].join()).not.toContain('Sesame');
   });
 
+  test("a stalled camera's old segments are not offered to a new player", async () => {
+    const { path, camera } = await addCamera();
+    const { hlsUrl } = await openStream(user, path);
+    await user.api.get(hlsUrl);
+    camera.setStalled(true);
+    await expect
+      .poll(async () => (await user.api.get(hlsUrl)).body.message)
+      .toBe('The camera has stopped sending video.');
+  });
+
   test('stills go on while MediaMTX is down', async () => {
     const { path } = await addCamera();
     await mediaMtx.stop();
