@@ -24,9 +24,12 @@ async function readLine({ stdin }: Terminal): Promise<string> {
 /** Prompts on a terminal, and otherwise reads the first line of standard input. */
 export async function readPassword(terminal: Terminal, message: string): Promise<string> {
   if (!terminal.stdin.isTTY) return readLine(terminal);
+  // Ctrl+D closes the prompt's readline, which pauses `stdin` but leaves the prompt pending.
+  const controller = new AbortController();
+  terminal.stdin.once('pause', () => controller.abort());
   return promptForPassword(
     { message, mask: true },
-    { input: terminal.stdin, output: terminal.stderr },
+    { input: terminal.stdin, output: terminal.stderr, signal: controller.signal },
   ).catch(() => {
     throw new AdminError('failed', 'Cancelled. Nothing was changed.');
   });
