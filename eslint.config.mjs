@@ -55,20 +55,18 @@ function restrictImports(files, patterns) {
 }
 
 function restrictLayers(sourceDirectory, layers, sharedPatterns) {
-  return layers
-    .slice(0, -1)
-    .map((layer, index) =>
-      restrictImports(
-        [`${sourceDirectory}/${layer}/**`],
-        [
-          ...sharedPatterns,
-          {
-            regex: `^(\\.\\./)+(${layers.slice(index + 1).join('|')})(/|$)`,
-            message: `${layer}/ may import only the layers listed before it in eslint.config.mjs.`,
-          },
-        ],
-      ),
-    );
+  return layers.slice(0, -1).map((layer, index) =>
+    restrictImports(
+      [`${sourceDirectory}/${layer}/**`],
+      [
+        ...sharedPatterns,
+        {
+          regex: `^(\\.\\./)+(${layers.slice(index + 1).join('|')})(/|$)`,
+          message: `${layer}/ may import only the layers listed before it in eslint.config.mjs.`,
+        },
+      ],
+    ),
+  );
 }
 
 export default defineConfig(

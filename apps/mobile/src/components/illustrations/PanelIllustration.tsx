@@ -9,8 +9,9 @@ import { Tree } from './siteObjects';
 
 const ASPECT_RATIO = 220 / 190;
 const MAX_HEIGHT = 220;
-// Keeps the action under the illustration in view on a short screen, and with large text.
-const MAX_WINDOW_FRACTION = 0.25;
+const MIN_HEIGHT = 72;
+/** The header, texts, action and tab bar. The illustration shrinks to keep the action in view. */
+const RESERVED_HEIGHT = 520;
 const LANDSCAPE_HEIGHT = 150;
 const PANEL_OUTLINE = { width: 96, height: 70, rx: 9 };
 const PANEL_EDGE_OFFSETS = [4, 3, 2, 1];
@@ -25,7 +26,7 @@ export function PanelIllustration({ subject }: PanelIllustrationProps) {
   const { fontScale } = useWindowDimensions();
   const height = layout.isCompactHeight
     ? LANDSCAPE_HEIGHT
-    : Math.min(MAX_HEIGHT, (layout.height * MAX_WINDOW_FRACTION) / fontScale);
+    : Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, layout.height - RESERVED_HEIGHT * fontScale));
 
   return (
     <View aria-hidden>

@@ -37,7 +37,10 @@ export function Screen({
   ...contentOptions
 }: ScreenProps) {
   const { top, left, right } = useSafeAreaInsets();
-  const columnStyle = useColumnStyle(contentOptions);
+  // A tab's title stays in one position, whatever the width of that tab's content.
+  const headerStyle = useColumnStyle({
+    fullWidth: contentOptions.fullWidth || contentOptions.hasTabBar,
+  });
   const contentStyle = useContentStyle(contentOptions);
   const hasFooter = Boolean(footer);
 
@@ -46,7 +49,7 @@ export function Screen({
       <StatusBar barStyle={surface === 'light' ? 'dark-content' : 'light-content'} />
       {surface === 'light' && <ScreenGradient />}
       <View style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-        <View style={[columnStyle, styles.header]}>
+        <View style={[headerStyle, styles.header]}>
           {header}
           {banners}
         </View>

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { colors, radius, spacing } from '@tiltwatch/design-tokens';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useState } from 'react';
@@ -6,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { IconButton, Pill, Spinner } from '../../components/ui';
-import { useIsForeground } from '../../hooks/useIsForeground';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getPlatform } from '../../platform';
 
@@ -24,8 +23,7 @@ interface ViewfinderProps {
 export function Viewfinder({ isChecking, onScan, onError }: ViewfinderProps) {
   const { t } = useTranslation('addDevice');
   const { QrScanner } = getPlatform();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenVisible = useIsScreenVisible();
   const isOffline = useIsOffline();
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -33,7 +31,7 @@ export function Viewfinder({ isChecking, onScan, onError }: ViewfinderProps) {
   return (
     <View style={styles.viewfinder}>
       <QrScanner
-        active={isFocused && isForeground && !isOffline}
+        active={isScreenVisible && !isOffline}
         torchOn={isTorchOn}
         onReady={(camera) => setHasTorch(camera.hasTorch)}
         onScan={onScan}

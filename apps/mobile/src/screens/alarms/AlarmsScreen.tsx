@@ -41,6 +41,7 @@ export function AlarmsScreen() {
 
   return (
     <Screen
+      hasTabBar
       header={<TabHeader title={t('title')} subtitle={t('subtitle')} />}
       banners={<ListBanners state={list.state} />}
     >

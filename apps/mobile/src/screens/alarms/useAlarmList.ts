@@ -3,12 +3,9 @@ import { useMemo, useState } from 'react';
 import { useListState } from '../../components/listState';
 import { useDevice } from '../../hooks/useDevices';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { usePagedItems } from '../../hooks/usePagedItems';
 import { getAlarmListOptions } from '../../services/alarms/alarmCache';
-import {
-  flattenAlarmPages,
-  matchesFilter,
-  type AlarmFilter,
-} from '../../services/alarms/alarmPages';
+import { matchesFilter, type AlarmFilter } from '../../services/alarms/alarmPages';
 
 export function useAlarmList() {
   const isOffline = useIsOffline();
@@ -21,15 +18,12 @@ export function useAlarmList() {
 
   // Only the unfiltered list is stored on the phone, so offline the filter is applied here.
   const query = useInfiniteQuery(getAlarmListOptions(isOffline || !isFiltered ? {} : filter));
+  const { items, loadNextPage } = usePagedItems(query);
   const alarms = useMemo(
-    () => flattenAlarmPages(query.data).filter((alarm) => matchesFilter(alarm, filter)),
-    [query.data, filter],
+    () => items.filter((alarm) => matchesFilter(alarm, filter)),
+    [items, filter],
   );
   const state = useListState({ query, itemCount: alarms.length, isFiltered });
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching && !isOffline) void query.fetchNextPage();
-  }
 
   return {
     alarms: state.kind === 'content' ? alarms : [],

@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { endpoints, type OutputState } from '@tiltwatch/contracts';
 import { useFeedEvent } from '../../../hooks/useFeedEvent';
-import { useIsForeground } from '../../../hooks/useIsForeground';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { callApi } from '../../../services/api';
 import { getQueryOptions, queryClient } from '../../../services/queryCache';
 
@@ -30,12 +29,11 @@ function useOutputSwitch(
 }
 
 export function useOutputs(deviceId: string) {
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenVisible = useIsScreenVisible();
   // Polling keeps a battery camera awake, so it stops when nobody is looking.
   const { data } = useQuery({
     ...getOutputQueryOptions(deviceId),
-    enabled: isFocused && isForeground,
+    enabled: isScreenVisible,
     refetchInterval: POLL_INTERVAL_MS,
   });
   useFeedEvent('outputs.changed', ({ outputs }) => void storeOutputs(outputs));

@@ -1,9 +1,12 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
 import { getPlatform } from '../../../platform';
 import { describeError } from '../../../services/requestError';
 import { streamTalk } from '../../../services/talk';
+
+type TalkOutcome = 'finished' | 'interrupted' | 'permissionDenied' | 'releasedEarly';
 
 /** Talks through the device for as long as `isHeld` is true. */
 export function useTalk(
@@ -12,37 +15,45 @@ export function useTalk(
   onTalkingChange: (isTalking: boolean) => void,
 ) {
   const { t } = useTranslation('controls');
-  const [isConnected, setIsConnected] = useState(false);
-  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  const [connectedPress, setConnectedPress] = useState<AbortSignal | null>(null);
 
-  const markEnded = useEffectEvent(() => {
-    setIsConnected(false);
-    onTalkingChange(false);
+  const talk = useMutation({
+    async mutationFn(releaseSignal: AbortSignal): Promise<TalkOutcome> {
+      const permission = await getPlatform().permissions.requestPermission('microphone');
+      if (permission !== 'granted') return 'permissionDenied';
+      // The system's permission dialog ends the first press.
+      if (releaseSignal.aborted) return 'releasedEarly';
+      await streamTalk({
+        deviceId,
+        releaseSignal,
+        onConnect: () => setConnectedPress(releaseSignal),
+      });
+      return releaseSignal.aborted ? 'finished' : 'interrupted';
+    },
+    onSuccess(outcome) {
+      if (outcome === 'releasedEarly') showToast(t('talk.holdHint'));
+      if (outcome === 'interrupted') showToast(t('talk.interrupted'), 'danger');
+    },
+    onError: (error) => showToast(describeError(error), 'danger'),
   });
-
-  const runTalk = useEffectEvent(async (releaseSignal: AbortSignal) => {
-    const permission = await getPlatform().permissions.requestPermission('microphone');
-    if (permission !== 'granted') return setIsPermissionDenied(true);
-    if (releaseSignal.aborted) return showToast(t('talk.holdHint'));
-
-    onTalkingChange(true);
-    await streamTalk({ deviceId, releaseSignal, onConnect: () => setIsConnected(true) });
-    if (!releaseSignal.aborted) showToast(t('talk.interrupted'), 'danger');
-  });
+  const { mutate: startTalk } = talk;
+  const isTalking = isHeld && talk.isPending;
 
   useEffect(() => {
     if (!isHeld) return;
     const press = new AbortController();
-    press.signal.addEventListener('abort', () => markEnded());
-    runTalk(press.signal)
-      .catch((error: unknown) => showToast(describeError(error), 'danger'))
-      .finally(() => press.abort());
+    startTalk(press.signal);
     return () => press.abort();
-  }, [isHeld]);
+  }, [isHeld, startTalk]);
+
+  useEffect(() => {
+    onTalkingChange(isTalking);
+    return () => onTalkingChange(false);
+  }, [isTalking, onTalkingChange]);
 
   return {
-    isConnected,
-    isPermissionDenied,
-    dismissExplanation: () => setIsPermissionDenied(false),
+    isConnected: isTalking && connectedPress === talk.variables,
+    isPermissionDenied: talk.data === 'permissionDenied',
+    dismissExplanation: talk.reset,
   };
 }

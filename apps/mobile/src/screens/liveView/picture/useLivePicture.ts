@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { Device } from '@tiltwatch/contracts';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useIsForeground } from '../../../hooks/useIsForeground';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { subscribeToReconnect } from '../../../services/connectivity';
 import {
   createLiveConnection,
@@ -20,9 +19,8 @@ export interface LivePictureHandle extends Pick<PictureState, 'state' | 'sourceK
 /** Streams from `device` while it is online, and the calling screen is focused and in the foreground. */
 export function useLivePicture(device: Pick<Device, 'id' | 'online'>): LivePictureHandle {
   const connection = useMemo(() => createLiveConnection(device.id), [device.id]);
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const shouldStream = device.online && isFocused && isForeground;
+  const isScreenVisible = useIsScreenVisible();
+  const shouldStream = device.online && isScreenVisible;
   const summary = useStore(
     connection.store,
     useShallow(({ state, sourceKind, hasSound }) => ({

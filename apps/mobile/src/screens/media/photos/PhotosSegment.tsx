@@ -13,8 +13,8 @@ import {
 import { SelectionBar, useSelection } from '../../../components/selection';
 import { Spinner, useContentStyle } from '../../../components/ui';
 import { useLayout } from '../../../theme/useLayout';
-import { useIsScreenVisible } from '../useIsScreenVisible';
-import { usePagedItems } from '../usePagedItems';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
+import { usePagedItems } from '../../../hooks/usePagedItems';
 import { DeletePhotosSheet } from './DeletePhotosSheet';
 import { PhotoGrid, PhotoGridSkeleton } from './PhotoGrid';
 import { dropLaterPages, photoListOptions } from './photoList';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getPlatform, type VideoPlayerHandle } from '../../../platform';
 import { formatDateTime } from '../../../utils/formatTime';
 import { StageError, StageSpinner } from '../StageNotice';
-import { useIsScreenVisible } from '../useIsScreenVisible';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { ViewerFrame } from '../ViewerFrame';
 import { PlaybackControls } from './PlaybackControls';
 import { usePlaybackUrl } from './usePlaybackUrl';

@@ -13,7 +13,7 @@ import { useGridLayout } from '../../../hooks/useGridLayout';
 import { DayPicker } from '../DayPicker';
 import type { DaySelection } from '../useDaySelection';
 import { useDeviceName } from '../useDeviceName';
-import { usePagedItems } from '../usePagedItems';
+import { usePagedItems } from '../../../hooks/usePagedItems';
 import { RecordingRow } from './RecordingRow';
 import { useRecordingsQuery } from './useRecordingsQuery';
 

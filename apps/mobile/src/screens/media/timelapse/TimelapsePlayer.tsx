@@ -4,7 +4,7 @@ import { useEffect, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/ui';
 import { useLayout } from '../../../theme/useLayout';
-import { useIsScreenVisible } from '../useIsScreenVisible';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { FrameStack } from './FrameStack';
 import { FRAME_INTERVAL_MS, INITIAL_PLAYER_STATE, reducePlayerState } from './playerState';
 import { TimelapseControls } from './TimelapseControls';

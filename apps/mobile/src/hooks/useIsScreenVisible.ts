@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useIsForeground } from '../../hooks/useIsForeground';
+import { useIsForeground } from './useIsForeground';
 
 /** False while another screen covers this one, or the app is in the background. */
 export function useIsScreenVisible(): boolean {
