@@ -28,5 +28,6 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testMatch: '**/*.spec.ts', testIgnore: VIDEO_JOURNEYS },
     { name: 'video', testMatch: VIDEO_JOURNEYS },
+    { name: 'screenshots', testDir: 'test/screenshots' },
   ],
 });
