@@ -1,76 +1,21 @@
-import { spacing } from '@tiltwatch/design-tokens';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { InlineError } from './InlineError';
+import { ConfirmationContent, type Confirmation } from './ConfirmationContent';
 import { Sheet } from './Sheet';
 
-interface ConfirmSheetProps {
+interface ConfirmSheetProps extends Confirmation {
   visible: boolean;
-  /** A question that names the object of the action. */
-  title: string;
-  /** The consequence of confirming. */
-  message: string;
-  confirmLabel: string;
-  confirmVariant?: 'danger' | 'primary';
-  confirmDisabled?: boolean;
-  /** The request is in flight. The sheet cannot be closed, so that a failure is always seen. */
-  pending?: boolean;
-  error?: string | null;
-  onConfirm: () => void;
-  onClose: () => void;
-  children?: ReactNode;
 }
 
-export function ConfirmSheet({
-  visible,
-  title,
-  message,
-  confirmLabel,
-  confirmVariant = 'danger',
-  confirmDisabled,
-  pending,
-  error,
-  onConfirm,
-  onClose,
-  children,
-}: ConfirmSheetProps) {
-  const { t } = useTranslation('ui');
-
-  function closeUnlessPending() {
-    if (!pending) onClose();
-  }
-
-  return (
-    <Sheet visible={visible} title={title} onClose={closeUnlessPending}>
-      <AppText tone="secondary">{message}</AppText>
-      {children}
-      <InlineError message={error} />
-      <View style={styles.buttons}>
-        <Button
-          label={t('cancel')}
-          variant="secondary"
-          onPress={onClose}
-          disabled={pending}
-          style={styles.button}
-        />
-        <Button
-          label={confirmLabel}
-          variant={confirmVariant}
-          onPress={onConfirm}
-          loading={pending}
-          disabled={confirmDisabled}
-          style={styles.button}
-        />
-      </View>
-    </Sheet>
-  );
+/** Returns the props with which a `Sheet` that is already open shows `confirmation`. */
+export function getConfirmationProps(confirmation: Confirmation) {
+  return {
+    title: confirmation.title,
+    onClose: () => {
+      if (!confirmation.pending) confirmation.onClose();
+    },
+    children: <ConfirmationContent {...confirmation} />,
+  };
 }
 
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, paddingTop: spacing.xs },
-  button: { flexGrow: 1, minWidth: '45%' },
-});
+export function ConfirmSheet({ visible, ...confirmation }: ConfirmSheetProps) {
+  return <Sheet visible={visible} {...getConfirmationProps(confirmation)} />;
+}

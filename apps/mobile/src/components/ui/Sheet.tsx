@@ -18,7 +18,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** iOS cannot present sibling modals at once: render a second sheet as a child of the first. */
+/**
+ * Open one at a time. iOS refuses a sibling modal, and closing two nested modals together leaves the
+ * outer one blocking the app. To confirm inside a sheet, see `getConfirmationProps`.
+ */
 export function Sheet({ visible, title, onClose, scrollable = true, children }: SheetProps) {
   const { t } = useTranslation('ui');
   if (!visible) return null;

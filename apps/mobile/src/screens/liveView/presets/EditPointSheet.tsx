@@ -3,10 +3,12 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ConfirmSheet, Row, Section } from '../../../components/ui';
+import { Banner, type Confirmation, Row, Section } from '../../../components/ui';
 import { describeError } from '../../../services/requestError';
 import { PointFormSheet } from './PointFormSheet';
 import { usePresetCommand } from './usePresetCommand';
+
+type ConfirmationKind = 'reposition' | 'deletion';
 
 interface EditPointSheetProps {
   point: Preset;
@@ -20,14 +22,36 @@ export function EditPointSheet({ point, onClose }: EditPointSheetProps) {
   const update = usePresetCommand(deviceId, endpoints.updatePreset);
   const reposition = usePresetCommand(deviceId, endpoints.savePresetPosition);
   const deletion = usePresetCommand(deviceId, endpoints.deletePreset);
-  const [confirmation, setConfirmation] = useState<'reposition' | 'deletion' | null>(null);
-  const closeConfirmation = () => setConfirmation(null);
+  const [confirmationKind, setConfirmationKind] = useState<ConfirmationKind | null>(null);
+  const closeConfirmation = () => setConfirmationKind(null);
 
-  function openConfirmation(kind: typeof confirmation): void {
+  function openConfirmation(kind: ConfirmationKind): void {
     reposition.reset();
     deletion.reset();
-    setConfirmation(kind);
+    setConfirmationKind(kind);
   }
+
+  const confirmations: Record<ConfirmationKind, Confirmation> = {
+    reposition: {
+      title: t('form.updateTitle', { name }),
+      message: t('form.updateMessage'),
+      confirmLabel: t('form.update'),
+      confirmVariant: 'primary',
+      pending: reposition.isPending,
+      error: reposition.error && describeError(reposition.error),
+      onConfirm: () => reposition.mutate({ params }, { onSuccess: closeConfirmation }),
+      onClose: closeConfirmation,
+    },
+    deletion: {
+      title: t('form.deleteTitle', { name }),
+      message: t('form.deleteMessage'),
+      confirmLabel: t('form.confirmDelete'),
+      pending: deletion.isPending,
+      error: deletion.error && describeError(deletion.error),
+      onConfirm: () => deletion.mutate({ params }, { onSuccess: onClose }),
+      onClose: closeConfirmation,
+    },
+  };
 
   return (
     <PointFormSheet
@@ -37,6 +61,7 @@ export function EditPointSheet({ point, onClose }: EditPointSheetProps) {
       saveError={update.error}
       onSave={(body) => update.mutate({ params, body }, { onSuccess: onClose })}
       onClose={onClose}
+      confirmation={confirmationKind && confirmations[confirmationKind]}
     >
       {reposition.isSuccess && <Banner tone="good" title={t('form.updated')} />}
       <Section>
@@ -52,27 +77,6 @@ export function EditPointSheet({ point, onClose }: EditPointSheetProps) {
           onPress={() => openConfirmation('deletion')}
         />
       </Section>
-      <ConfirmSheet
-        visible={confirmation === 'reposition'}
-        title={t('form.updateTitle', { name })}
-        message={t('form.updateMessage')}
-        confirmLabel={t('form.update')}
-        confirmVariant="primary"
-        pending={reposition.isPending}
-        error={reposition.error && describeError(reposition.error)}
-        onConfirm={() => reposition.mutate({ params }, { onSuccess: closeConfirmation })}
-        onClose={closeConfirmation}
-      />
-      <ConfirmSheet
-        visible={confirmation === 'deletion'}
-        title={t('form.deleteTitle', { name })}
-        message={t('form.deleteMessage')}
-        confirmLabel={t('form.confirmDelete')}
-        pending={deletion.isPending}
-        error={deletion.error && describeError(deletion.error)}
-        onConfirm={() => deletion.mutate({ params }, { onSuccess: onClose })}
-        onClose={closeConfirmation}
-      />
     </PointFormSheet>
   );
 }

@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  ConfirmSheet,
+  type Confirmation,
   Field,
+  getConfirmationProps,
   InlineError,
   LabeledSlider,
   Sheet,
@@ -24,6 +25,8 @@ interface PointFormSheetProps {
   saveError: Error | null;
   onSave: (values: PointValues) => void;
   onClose: () => void;
+  /** Shown in place of the form, which keeps its values. */
+  confirmation?: Confirmation | null;
   children?: ReactNode;
 }
 
@@ -53,6 +56,16 @@ export function PointFormSheet(props: PointFormSheetProps) {
     else setIsConfirmingDiscard(true);
   }
 
+  const discardConfirmation: Confirmation = {
+    title: t('form.discardTitle'),
+    message: t('form.discardMessage'),
+    confirmLabel: t('form.discard'),
+    onConfirm: onClose,
+    onClose: () => setIsConfirmingDiscard(false),
+  };
+  const confirmation = isConfirmingDiscard ? discardConfirmation : props.confirmation;
+  if (confirmation) return <Sheet visible {...getConfirmationProps(confirmation)} />;
+
   return (
     <Sheet visible title={title} onClose={requestClose}>
       <Field
@@ -76,14 +89,6 @@ export function PointFormSheet(props: PointFormSheetProps) {
       <InlineError message={saveError && describeError(saveError)} />
       <Button label={t('form.save')} onPress={submitForm} loading={isSaving} />
       {children}
-      <ConfirmSheet
-        visible={isConfirmingDiscard}
-        title={t('form.discardTitle')}
-        message={t('form.discardMessage')}
-        confirmLabel={t('form.discard')}
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
     </Sheet>
   );
 }
