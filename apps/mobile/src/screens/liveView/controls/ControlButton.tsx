@@ -1,5 +1,6 @@
 import { colors, radius, sizes, spacing } from '@tiltwatch/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type PressableProps } from 'react-native';
 import { AppText, Touchable, type Surface } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -18,6 +19,7 @@ interface ControlButtonProps extends ControlAppearance, Omit<PressableProps, 'st
   /** The fill while the control is on. */
   activeColor?: string;
   loading?: boolean;
+  children?: ReactNode;
 }
 
 export function ControlButton({
@@ -28,6 +30,7 @@ export function ControlButton({
   surface,
   compact,
   disabled,
+  children,
   ...pressableProps
 }: ControlButtonProps) {
   const isOffline = useIsOffline();
@@ -66,6 +69,7 @@ export function ControlButton({
           {label}
         </AppText>
       )}
+      {children}
     </Touchable>
   );
 }

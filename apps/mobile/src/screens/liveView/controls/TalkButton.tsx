@@ -2,14 +2,13 @@ import { colors } from '@tiltwatch/design-tokens';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { scheduleOnRN } from 'react-native-worklets';
 import { PermissionSheet } from '../../../components/PermissionSheet';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { TouchSurface, type TouchHandlers } from '../steering/TouchSurface';
 import { ControlButton, type ControlAppearance } from './ControlButton';
 import { useTalk } from './useTalk';
-
-/** A thumb drifts while its owner speaks. */
-const PRESS_RETENTION_OFFSET = 120;
 
 interface TalkButtonProps extends ControlAppearance {
   deviceId: string;
@@ -25,6 +24,18 @@ export function TalkButton({ deviceId, onTalkingChange, ...appearance }: TalkBut
   // The microphone must close even if the release is never delivered.
   if (isHeld && (!isForeground || isOffline)) setIsHeld(false);
 
+  // Pressable follows only the first finger on the screen, which may be on the pad.
+  const touchHandlers: TouchHandlers = {
+    onTouchStart: () => {
+      'worklet';
+      scheduleOnRN(setIsHeld, true);
+    },
+    onTouchEnd: () => {
+      'worklet';
+      scheduleOnRN(setIsHeld, false);
+    },
+  };
+
   return (
     <>
       <ControlButton
@@ -33,11 +44,9 @@ export function TalkButton({ deviceId, onTalkingChange, ...appearance }: TalkBut
         label={t(talk.isConnected ? 'talk.talking' : 'talk.label')}
         aria-label={t(talk.isConnected ? 'talk.talking' : 'talk.accessibleLabel')}
         activeColor={talk.isConnected ? colors.good : undefined}
-        cancelable={false}
-        pressRetentionOffset={PRESS_RETENTION_OFFSET}
-        onPressIn={() => setIsHeld(true)}
-        onPressOut={() => setIsHeld(false)}
-      />
+      >
+        <TouchSurface {...touchHandlers} />
+      </ControlButton>
       <PermissionSheet
         visible={talk.isPermissionDenied}
         title={t('talk.permissionTitle')}

@@ -6,7 +6,7 @@ import type { Point } from './gestureAxes';
 /** Worklets. Points are relative to the surface's top left corner. */
 export interface TouchHandlers {
   onTouchStart(point: Point): void;
-  onTouchMove(point: Point): void;
+  onTouchMove?(point: Point): void;
   /** Called once for each start. */
   onTouchEnd(isCancelled: boolean): void;
 }
@@ -30,7 +30,7 @@ export function TouchSurface({ onTouchStart, onTouchMove, onTouchEnd }: TouchHan
     onTouchEnd(isCancelled);
   }
 
-  // It never activates: an active gesture cancels React Native's own touches, such as a held Talk.
+  // It never activates: an active gesture cancels the presses of other fingers.
   const gesture = Gesture.Manual()
     .onTouchesDown((event) => {
       const touch = event.changedTouches[0];
@@ -40,7 +40,7 @@ export function TouchSurface({ onTouchStart, onTouchMove, onTouchEnd }: TouchHan
     })
     .onTouchesMove((event) => {
       const touch = findTrackedTouch(event);
-      if (touch) onTouchMove(touch);
+      if (touch) onTouchMove?.(touch);
     })
     .onTouchesUp((event, stateManager) => {
       if (findTrackedTouch(event)) endTouch(false);
