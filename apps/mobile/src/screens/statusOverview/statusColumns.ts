@@ -18,10 +18,11 @@ const WIDE_COLUMNS: StatusColumn[] = [
   { name: 'signal', style: { flex: 1 }, contents: [SignalCell] },
 ];
 
+// Yoga adds `minWidth` to a `flex` share, which would leave the name too little room.
 const NARROW_COLUMNS: StatusColumn[] = [
-  { name: 'device', style: { flex: 4 }, contents: [NameCell, ConnectionStatus] },
-  { name: 'battery', style: { flex: 2.3, minWidth: 84 }, contents: [BatteryCell, ChargingCell] },
-  { name: 'signal', style: { flex: 1.1, minWidth: 38 }, contents: [SignalCell] },
+  { name: 'device', style: { flex: 1 }, contents: [NameCell, ConnectionStatus] },
+  { name: 'battery', style: { width: '30%', minWidth: 84 }, contents: [BatteryCell, ChargingCell] },
+  { name: 'signal', style: { width: '14%', minWidth: 38 }, contents: [SignalCell] },
 ];
 
 // The first column takes a whole line, and the others wrap under it.
