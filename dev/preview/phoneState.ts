@@ -4,6 +4,7 @@ import type { NotificationText } from '../../apps/mobile/src/platform/notificati
 export interface PhoneNotification extends NotificationText {
   /** Null for the warning that alarms have stopped. */
   alarmId: string | null;
+  deviceId?: string;
 }
 
 /** What a phone's operating system would hold. The stand-ins, dev page and journeys share it. */

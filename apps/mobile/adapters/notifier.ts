@@ -1,23 +1,35 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
   type Event,
   EventType,
   type Notification,
+  TriggerType,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { NotificationText, Notifier } from '../src/platform';
 import { prepareAndroidOptions } from './notificationOptions';
 
-const ALARM_ID_PREFIX = 'alarm:';
+const ALARM_ID_PREFIX = 'alarm';
 const WARNING_ID = 'warning';
 
 let alarmOpenedHandler: ((alarmId: string) => void) | null = null;
 /** The alarm of a tap that arrived before the app set its handler. */
 let pendingAlarmId: string | null = null;
 
+function buildNotificationId(deviceId: string, alarmId: string): string {
+  return `${ALARM_ID_PREFIX}:${deviceId}:${alarmId}`;
+}
+
+/** Returns null for a notification that is not an alarm's. */
+function parseNotificationId(notificationId = ''): { deviceId: string; alarmId: string } | null {
+  const [prefix, deviceId, alarmId] = notificationId.split(':');
+  return prefix === ALARM_ID_PREFIX && deviceId && alarmId ? { deviceId, alarmId } : null;
+}
+
 function handlePress(notification: Notification | undefined): void {
-  if (!notification?.id?.startsWith(ALARM_ID_PREFIX)) return;
-  const alarmId = notification.id.slice(ALARM_ID_PREFIX.length);
+  const alarmId = parseNotificationId(notification?.id)?.alarmId;
+  if (!alarmId) return;
   if (alarmOpenedHandler) alarmOpenedHandler(alarmId);
   else pendingAlarmId = alarmId;
 }
@@ -40,18 +52,18 @@ function escapeText(text: string): string {
   return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }
 
-async function showNotification(
+async function prepareNotification(
   id: string,
   channelId: string,
   { title, body, channelName }: NotificationText,
-): Promise<void> {
+): Promise<Notification> {
   const androidOptions = await prepareAndroidOptions({
     id: channelId,
     name: channelName,
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
-  await notifee.displayNotification({
+  return {
     id,
     title: escapeText(title),
     body: escapeText(body),
@@ -64,20 +76,37 @@ async function showNotification(
       showTimestamp: true,
     },
     ios: { sound: 'default' },
-  });
+  };
+}
+
+function prepareWarning(text: NotificationText): Promise<Notification> {
+  return prepareNotification(WARNING_ID, 'warnings', text);
 }
 
 export const notifier: Notifier = {
-  showAlarm: (alarmId, text) => showNotification(ALARM_ID_PREFIX + alarmId, 'alarms', text),
-  showWarning: (text) => showNotification(WARNING_ID, 'warnings', text),
+  async showAlarm(alarm, text) {
+    const notificationId = buildNotificationId(alarm.deviceId, alarm.id);
+    await notifee.displayNotification(await prepareNotification(notificationId, 'alarms', text));
+  },
+  async showWarning(text) {
+    await notifee.displayNotification(await prepareWarning(text));
+  },
   clearWarning: () => notifee.cancelDisplayedNotification(WARNING_ID),
-
-  async clearAlarms() {
-    for (const { id } of await notifee.getDisplayedNotifications()) {
-      if (id?.startsWith(ALARM_ID_PREFIX)) await notifee.cancelDisplayedNotification(id);
+  async scheduleWarning(text, delayMs) {
+    await notifee.createTriggerNotification(await prepareWarning(text), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: Date.now() + delayMs,
+      // This type fires in Doze, and is inexact, so it needs no permission.
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    });
+  },
+  cancelScheduledWarning: () => notifee.cancelTriggerNotification(WARNING_ID),
+  async clearAlarms(keptDeviceIds) {
+    for (const { id = '' } of await notifee.getDisplayedNotifications()) {
+      const deviceId = parseNotificationId(id)?.deviceId;
+      if (deviceId && !keptDeviceIds?.has(deviceId)) await notifee.cancelDisplayedNotification(id);
     }
   },
-
   onAlarmOpened(handler) {
     alarmOpenedHandler = handler;
     if (pendingAlarmId) handler(pendingAlarmId);

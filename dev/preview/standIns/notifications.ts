@@ -26,13 +26,23 @@ export function openNotification({ alarmId }: PhoneNotification): void {
   });
 }
 
+/** Unlike the system's timer, this one ends when the app is closed. */
+let warningTimer: ReturnType<typeof setTimeout> | undefined;
+
 export const notifier: Notifier = {
-  showAlarm: async (alarmId, text) => showNotification({ ...text, alarmId }),
+  showAlarm: async ({ id, deviceId }, text) => showNotification({ ...text, alarmId: id, deviceId }),
   showWarning: async (text) => showNotification({ ...text, alarmId: null }),
   clearWarning: async () => updatePhoneState({ notifications: listOtherNotifications(null) }),
-  async clearAlarms() {
-    const warnings = getPhoneState().notifications.filter(({ alarmId }) => alarmId === null);
-    updatePhoneState({ notifications: warnings });
+  async scheduleWarning(text, delayMs) {
+    clearTimeout(warningTimer);
+    warningTimer = setTimeout(() => void notifier.showWarning(text), delayMs);
+  },
+  cancelScheduledWarning: async () => clearTimeout(warningTimer),
+  async clearAlarms(keptDeviceIds) {
+    const notifications = getPhoneState().notifications.filter(
+      ({ deviceId }) => !deviceId || keptDeviceIds?.has(deviceId),
+    );
+    updatePhoneState({ notifications });
   },
   onAlarmOpened(handler) {
     function deliverOpenedAlarm() {

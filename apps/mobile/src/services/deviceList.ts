@@ -1,5 +1,7 @@
 import { QueryObserver, type Query } from '@tanstack/react-query';
 import { endpoints, type Device } from '@tiltwatch/contracts';
+import { getPlatform } from '../platform';
+import { runInBackground } from './appLog';
 import { subscribeToFeed } from './eventFeed';
 import type { RequestOptions } from './httpTransport';
 import { clearImageCache } from './imageCache';
@@ -44,7 +46,7 @@ export function removeDevice(deviceId: string): void {
   }));
 }
 
-/** Drops every reply and picture that may hold something of a device that has left the account. */
+/** Drops every reply, image and notification that may belong to a device that left the account. */
 function purgeRemovedDevices(session: Session): void {
   const remainingIds = new Set(getCachedDevices().map(({ id }) => id));
   const isSafeToKeep = (query: Query) => {
@@ -54,6 +56,7 @@ function purgeRemovedDevices(session: Session): void {
   void queryClient.resetQueries({ predicate: (query) => !isSafeToKeep(query) });
   saveOfflineCache(session);
   clearImageCache();
+  runInBackground('Clearing alarm notifications', getPlatform().notifier.clearAlarms(remainingIds));
   prefetchOfflineLists();
 }
 

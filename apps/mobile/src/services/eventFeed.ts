@@ -33,6 +33,14 @@ export function subscribeToFeed<Type extends FeedEvent['type']>(
   return () => void listeners.delete(listener);
 }
 
+function discardSocket(socket: WebSocket): void {
+  socket.onmessage = null;
+  socket.onclose = null;
+  // Android ignores close() while the socket is connecting, and opens it anyway.
+  socket.onopen = () => socket.close();
+  socket.close();
+}
+
 /** Keeps the feed connected until the returned function is called. */
 export function startEventFeed(): () => void {
   let socket: WebSocket | null = null;
@@ -52,10 +60,7 @@ export function startEventFeed(): () => void {
 
   function disconnect(): void {
     clearTimeout(timer);
-    if (!socket) return;
-    socket.onmessage = null;
-    socket.onclose = null;
-    socket.close();
+    if (socket) discardSocket(socket);
     socket = null;
   }
 

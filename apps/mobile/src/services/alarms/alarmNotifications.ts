@@ -35,7 +35,7 @@ export function startAlarmNotifications(session: Session): () => void {
     if (notifiedIds.includes(alarm.id)) return;
     notifiedIds = [alarm.id, ...notifiedIds].slice(0, MAX_STORED_IDS);
     await Promise.all([
-      notifier.showAlarm(alarm.id, buildNotificationText(alarm)),
+      notifier.showAlarm(alarm, buildNotificationText(alarm)),
       writeStoredValue(storageKey, notifiedIds),
     ]);
   }

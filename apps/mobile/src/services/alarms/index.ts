@@ -3,6 +3,7 @@ import type { Session } from '../session';
 import { startAlarmSync } from './alarmCache';
 import { startAlarmNotifications } from './alarmNotifications';
 import { startBackgroundMonitoring } from './backgroundMonitoring';
+import { startFeedWatchdog } from './feedWatchdog';
 import { startInterruptionWarnings } from './interruptionWarnings';
 import { schedulePermissionRequest } from './notificationPermission';
 import { startPushRegistration } from './notificationPreferences';
@@ -14,7 +15,9 @@ export function startAlarmServices(session: Session): () => void {
     startAlarmSync(),
     startAlarmNotifications(session),
     schedulePermissionRequest(session),
-    ...(backgroundService ? [startBackgroundMonitoring(backgroundService)] : []),
+    ...(backgroundService
+      ? [startBackgroundMonitoring(backgroundService), startFeedWatchdog()]
+      : []),
     startInterruptionWarnings(),
   ];
   // In reverse, so that the sign-out warning is posted while the preferences and service remain.
