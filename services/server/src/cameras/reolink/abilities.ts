@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { CameraConnection } from '../cameraDriver';
 import { CameraError } from '../cameraError';
 import type { ReolinkClient } from './reolinkClient';
+import { createListSchema } from './reolinkRequest';
 
 /** Version 1 of `upgrade` accepts only an uploaded file. */
 const ONLINE_UPGRADE_VERSION = 2;
@@ -14,7 +15,7 @@ const abilitiesSchema = z.object({
     sdCard: abilitySchema,
     upgrade: abilitySchema,
     wifi: abilitySchema,
-    abilityChn: z.array(
+    abilityChn: createListSchema(
       z.object({
         alarmAudio: abilitySchema,
         supportAudioAlarm: abilitySchema,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { CameraError, isCameraError } from '../cameraError';
 import type { ReolinkClient } from './reolinkClient';
+import { createListSchema } from './reolinkRequest';
 
 const channelStatusSchema = z.object({
   channel: z.int(),
@@ -17,7 +18,7 @@ export async function listChannels(client: ReolinkClient): Promise<ChannelStatus
   try {
     const { status } = await client.sendCommand({
       name: 'GetChannelstatus',
-      valueSchema: z.object({ status: z.array(channelStatusSchema) }),
+      valueSchema: z.object({ status: createListSchema(channelStatusSchema) }),
     });
     return status;
   } catch (error) {

@@ -9,8 +9,10 @@ import {
   timeSettingsSchema,
 } from './cameraTime';
 import type { ReolinkContext } from './reolinkContext';
+import { createListSchema } from './reolinkRequest';
 
 const MAX_SEARCH_DAYS = 31;
+const MAX_FILES_PER_DAY = 10_000;
 const DAY_MS = 86_400_000;
 
 const fileSchema = z.object({
@@ -20,7 +22,7 @@ const fileSchema = z.object({
 });
 /** `File` is absent on a day without recordings. */
 const searchSchema = z.object({
-  SearchResult: z.object({ File: z.array(fileSchema).default([]) }),
+  SearchResult: z.object({ File: createListSchema(fileSchema, MAX_FILES_PER_DAY).default([]) }),
 });
 
 function convertFileToClip(file: z.infer<typeof fileSchema>, settings: TimeSettings): SdClip {

@@ -4,6 +4,7 @@ import type { CameraHttpClient } from '../cameraHttp';
 
 export const API_PATH = '/cgi-bin/api.cgi';
 const DEFAULT_TIMEOUT_MS = 10_000;
+const DEFAULT_MAX_LIST_LENGTH = 256;
 const MAX_REPLY_BYTES = 2 * 1024 * 1024;
 
 /** By the `rspCode` of the vendor's guide. Any other code is `refused`. */
@@ -27,6 +28,14 @@ const replySchema = z.tuple([
 
 /** The value of a command that returns no data. */
 export const acknowledgementSchema = z.object({ rspCode: z.literal(200) });
+
+/** Checks the length first, because zod spends time and memory on each invalid item. */
+export function createListSchema<Item>(
+  itemSchema: z.ZodType<Item>,
+  maxLength = DEFAULT_MAX_LIST_LENGTH,
+) {
+  return z.array(z.unknown()).max(maxLength).pipe(z.array(itemSchema));
+}
 
 export interface ReolinkCommand<Value> {
   name: string;

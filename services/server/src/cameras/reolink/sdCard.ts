@@ -5,7 +5,7 @@ import { CameraError } from '../cameraError';
 import { listChannels } from './channels';
 import { searchClips } from './clips';
 import type { ReolinkContext } from './reolinkContext';
-import { acknowledgementSchema, CommandError } from './reolinkRequest';
+import { acknowledgementSchema, CommandError, createListSchema } from './reolinkRequest';
 
 const SD_STORAGE_TYPE = 2;
 const FORMAT_COMMAND_TIMEOUT_MS = 60_000;
@@ -13,7 +13,7 @@ const FORMAT_COMMAND_TIMEOUT_MS = 60_000;
 const MAX_FORMAT_DURATION_MS = 3 * 60_000;
 
 const storageSchema = z.object({
-  HddInfo: z.array(
+  HddInfo: createListSchema(
     z.object({
       id: z.int().optional(),
       number: z.int().optional(),

@@ -122,3 +122,10 @@ describe('sleep', () => {
     expect(camera.getWakeCount()).toBe(0);
   });
 });
+
+it('rejects a list that is past its length limit', async () => {
+  const status = Array(257).fill({ channel: 0, online: 1 });
+  const { driver } = await connectToFixedReplies({ GetChannelstatus: { status } });
+
+  await expect(driver.getStatus()).rejects.toMatchObject({ kind: 'bad_reply' });
+});
