@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { type Clock, sleep } from '../../runtime/clock';
-import type { EventSubscription } from '../cameraDriver';
+import type { CameraEvent, EventSubscription } from '../cameraDriver';
 import type { Discovery } from './discovery';
 import { parseNotification } from './eventMessages';
 import {
@@ -13,7 +14,15 @@ import type { SoapClient } from './soapClient';
 
 // Some cameras answer every pull at once. Without a rate limit, that would be a busy loop.
 const MIN_PULL_INTERVAL_MS = 250;
-const MAX_UNTHROTTLED_EMPTY_PULLS = 5;
+const MAX_UNTHROTTLED_PULLS = 5;
+
+const getSource = (event: CameraEvent) => (event.kind === 'alarm' ? event.sourceId : event.output);
+
+/** False if `events` is empty, or only repeats each source's last state in `previousEvents`. */
+function hasStateChange(events: CameraEvent[], previousEvents: CameraEvent[]): boolean {
+  const lastEvents = new Map(previousEvents.map((event) => [getSource(event), event]));
+  return events.some((event) => !isDeepStrictEqual(event, lastEvents.get(getSource(event))));
+}
 
 export async function subscribeToEvents(
   soap: SoapClient,
@@ -27,7 +36,8 @@ export async function subscribeToEvents(
   };
   const pullPoint = await createPullPoint(soap, discovery);
   let renewedAt = clock.now();
-  let emptyPullCount = 0;
+  let unchangedPullCount = 0;
+  let previousEvents: CameraEvent[] = [];
 
   async function pullEvents(signal: AbortSignal) {
     const startedAt = clock.now();
@@ -39,9 +49,10 @@ export async function subscribeToEvents(
     const events = notifications.flatMap((notification) => parseNotification(notification, filter));
     outputs.recordEvents(events);
 
-    emptyPullCount = events.length > 0 ? 0 : emptyPullCount + 1;
+    unchangedPullCount = hasStateChange(events, previousEvents) ? 0 : unchangedPullCount + 1;
+    previousEvents = events;
     const remainingMs = startedAt + MIN_PULL_INTERVAL_MS - clock.now();
-    if (emptyPullCount > MAX_UNTHROTTLED_EMPTY_PULLS && remainingMs > 0) {
+    if (unchangedPullCount > MAX_UNTHROTTLED_PULLS && remainingMs > 0) {
       await sleep(clock, remainingMs, signal);
     }
     return events;

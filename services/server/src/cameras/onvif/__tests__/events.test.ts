@@ -62,15 +62,21 @@ describe('an event subscription', () => {
     expect(await subscription.pullEvents(ACTIVE_SIGNAL)).toEqual([]);
   });
 
-  test('is rate-limited when the camera answers every pull at once', async () => {
-    const { driver, clock } = await startScriptedDriver();
-    const subscription = await driver.subscribeToEvents();
-    const setTimeoutSpy = vi.spyOn(clock, 'setTimeout');
-    for (let index = 0; index < 5; index++) await subscription.pullEvents(ACTIVE_SIGNAL);
-    void subscription.pullEvents(ACTIVE_SIGNAL);
+  test.each([
+    ['no event', '', 5],
+    ['the same state', renderMotionMessage('source-config'), 6],
+  ])(
+    'is rate-limited when the camera answers every pull at once with %s',
+    async (_name, reply, pullCount) => {
+      const { driver, clock } = await startScriptedDriver({ PullMessages: reply });
+      const subscription = await driver.subscribeToEvents();
+      const setTimeoutSpy = vi.spyOn(clock, 'setTimeout');
+      for (let index = 0; index < pullCount; index++) await subscription.pullEvents(ACTIVE_SIGNAL);
+      void subscription.pullEvents(ACTIVE_SIGNAL);
 
-    await expect.poll(() => setTimeoutSpy.mock.lastCall?.[1]).toBe(250);
-  });
+      await expect.poll(() => setTimeoutSpy.mock.lastCall?.[1]).toBe(250);
+    },
+  );
 
   test('unsubscribes on close', async () => {
     const { camera, subscription } = await startSubscription();
