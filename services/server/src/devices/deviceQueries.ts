@@ -141,10 +141,7 @@ export function listDeviceRecords(database: Queryable): Promise<DeviceRecord[]> 
   return database.queryRows<DeviceRecord>(`${SELECT_DEVICES} ORDER BY created_at, id`);
 }
 
-export function findDeviceRecord(
-  database: Queryable,
-  deviceId: string,
-): Promise<DeviceRecord | null> {
+function findDeviceRecord(database: Queryable, deviceId: string): Promise<DeviceRecord | null> {
   return database.queryRow<DeviceRecord>(`${SELECT_DEVICES} WHERE id = $1`, [deviceId]);
 }
 

@@ -25,13 +25,18 @@ export function watchThumbnail(camera: Camera): CameraWorker {
     runRefresh,
   );
 
+  /** Whoever scans the label next must not see a picture from before the scan. */
+  function hideIfUnassigned(): void {
+    if (!camera.isAssigned) camera.updateStatus({ thumbnailAt: null });
+  }
+  hideIfUnassigned();
+
   return {
     handleChange() {
       const becameAvailable = isAvailable() && !wasAvailable;
       wasAvailable = isAvailable();
       if (becameAvailable) camera.tasks.runTask('refresh thumbnail', runRefresh);
-      // Whoever scans the label next must not see a picture from before the scan.
-      if (!camera.isAssigned) camera.updateStatus({ thumbnailAt: null });
+      hideIfUnassigned();
     },
   };
 }

@@ -1,5 +1,6 @@
 import { buildPairingUri, formatPairingCode, LIMITS } from '@tiltwatch/contracts';
 import { afterAll, expect, test } from 'vitest';
+import { runAdminCommand } from '../../../../../test/support/adminCommand';
 import { startTestServer } from '../../../../../test/support/testServer';
 
 const server = await startTestServer();
@@ -85,4 +86,18 @@ test('a later scan shows no thumbnail from before it', async () => {
   await manager.api.post('/devices', { code: pairingCode, name: 'Dock' });
 
   expect((await manager.api.get(`${path}/thumbnail`)).status).toBe(404);
+});
+
+test('a device that was unassigned while the server was stopped loses its thumbnail', async () => {
+  const { api, ...manager } = await addManager();
+  const { camera, path, deviceId, pairingCode } = await server.addCamera({ users: [manager] });
+  await expect.poll(async () => (await api.get(`${path}/thumbnail`)).status).toBe(200);
+  camera.setStalled(true);
+  await server.restart(() =>
+    runAdminCommand(server.environment, ['device', 'unassign', deviceId, manager.username]),
+  );
+
+  await api.post('/devices', { code: pairingCode, name: 'Dock' });
+
+  expect((await api.get(path)).body.thumbnailUrl).toBeNull();
 });
