@@ -41,4 +41,3 @@ export const errorBodySchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
 });
-export type ErrorBody = z.infer<typeof errorBodySchema>;

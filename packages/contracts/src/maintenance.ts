@@ -31,7 +31,6 @@ const simpleJobSchema = z.object({
   finishedAt: timestampSchema.nullable(),
 });
 export type SdFormatJob = z.infer<typeof simpleJobSchema>;
-export type RebootJob = z.infer<typeof simpleJobSchema>;
 
 export const deviceJobsSchema = z.object({
   firmware: firmwareJobSchema,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { SNAPSHOT_CAPABILITY } from './capabilities';
 import { defineEndpoint } from './endpoint';
 import {
   createPageSchema,
@@ -52,7 +53,7 @@ export const mediaEndpoints = {
     method: 'POST',
     path: '/devices/:deviceId/snapshot',
     access: 'view',
-    capabilities: ['timelapse'],
+    capabilities: [SNAPSHOT_CAPABILITY],
     requiresOnline: true,
     summary: "Saves the camera's current picture as a photo.",
     response: photoSchema,

@@ -1,6 +1,6 @@
 import { buildPath, endpoints, type StreamSource } from '@tiltwatch/contracts';
-import { isCameraError } from '../cameras/cameraError';
 import type { Camera } from '../devices/camera';
+import { refreshThumbnail } from '../devices/thumbnailWatcher';
 import type { Clock } from '../runtime/clock';
 import { coalesceCalls } from '../runtime/coalesceCalls';
 import type { ServerContext } from '../serverContext';
@@ -10,14 +10,9 @@ import type { OpenStream, StreamRegistry } from './streamRegistry';
 
 /** Makes the device list show where the last viewer left the camera pointing. */
 async function updateThumbnail(camera: Camera, lastStill: Still | null): Promise<void> {
-  if (!camera.isAssigned || !camera.hasCapability('timelapse')) return;
-  if (lastStill) return camera.saveThumbnail(lastStill.jpeg);
-  if (!(await camera.allowsBackgroundWork())) return;
-  try {
-    await camera.saveThumbnail(await camera.driver.takeSnapshot(camera.tasks.signal));
-  } catch (error) {
-    if (!isCameraError(error)) throw error;
-  }
+  if (!camera.isAssigned) return;
+  if (lastStill) await camera.saveThumbnail(lastStill.jpeg);
+  else await refreshThumbnail(camera);
 }
 
 function createStillsWorker(camera: Camera, clock: Clock) {
@@ -65,7 +60,7 @@ export function startStills({ routes, cameras, clock }: ServerContext, streams: 
   });
 
   return function prepareStills({ camera, grant }: OpenStream): StreamSource[] {
-    if (!camera.hasCapability('timelapse')) return [];
+    if (!camera.hasSnapshots) return [];
     // The camera works on the first snapshot while the reply travels to the app.
     getWorker(camera.id).loop.start();
     return [{ kind: 'stills', url: buildPath(endpoints.getStill, { grant }) }];

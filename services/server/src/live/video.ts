@@ -1,7 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { buildPath, endpoints, LIMITS, type StreamSource } from '@tiltwatch/contracts';
 import express from 'express';
-import { isCameraError } from '../cameras/cameraError';
 import { ApiError } from '../http/apiError';
 import { sleep, type Clock } from '../runtime/clock';
 import type { MediaMtxSettings } from '../runtime/settings';
@@ -34,11 +33,8 @@ function listVideoSources({ camera, grant }: OpenStream): StreamSource[] {
 /** Shortens the wait for the first frame, on cameras that support it. */
 async function requestKeyframe({ camera, signal }: OpenStream, clock: Clock): Promise<void> {
   await sleep(clock, KEYFRAME_DELAY_MS, signal);
-  try {
-    if (!signal.aborted) await camera.driver.requestKeyframe();
-  } catch (error) {
-    if (!isCameraError(error)) throw error;
-  }
+  if (signal.aborted) return;
+  await camera.ignoreCameraError('request keyframe', () => camera.driver.requestKeyframe());
 }
 
 /** Proxies MediaMTX's WHEP signalling and HLS. Returns the function that lists a stream's sources. */

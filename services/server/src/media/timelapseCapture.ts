@@ -1,4 +1,3 @@
-import { isCameraError } from '../cameras/cameraError';
 import type { Camera } from '../devices/camera';
 import type { CameraWorker } from '../devices/cameraRegistry';
 import { resizeJpeg } from '../devices/thumbnails';
@@ -18,7 +17,10 @@ export function startTimelapseCapture(
   const { clock, settings } = services;
   const { tasks } = camera;
 
-  async function saveFrame(snapshot: Buffer): Promise<void> {
+  async function captureFrame(): Promise<void> {
+    if (storage.getStatus().lowSpace) return;
+    const snapshot = await camera.takeBackgroundSnapshot();
+    if (!snapshot) return;
     const takenAt = new Date(clock.now());
     const key = createImageKey(camera.id, 'timelapse', takenAt);
     const jpeg = await resizeJpeg(snapshot, FRAME_WIDTH);
@@ -27,21 +29,12 @@ export function startTimelapseCapture(
     );
   }
 
-  async function captureFrame(): Promise<void> {
-    if (storage.getStatus().lowSpace || !camera.hasCapability('timelapse')) return;
-    if (!(await camera.allowsBackgroundWork())) return;
-    try {
-      await saveFrame(await camera.driver.takeSnapshot(tasks.signal));
-    } catch (error) {
-      if (!isCameraError(error)) throw error;
-      camera.logger.debug({ kind: error.kind, reason: error.message }, 'Time-lapse frame failed');
-    }
-  }
-
   tasks.runTask('start time-lapse', async () => {
     // The random offset keeps cameras that start together from taking their frames together.
     await sleep(clock, applyJitter(settings.timelapseIntervalMs), tasks.signal);
-    tasks.repeatTask('capture time-lapse frame', settings.timelapseIntervalMs, captureFrame);
+    tasks.repeatTask('capture time-lapse frame', settings.timelapseIntervalMs, () =>
+      camera.ignoreCameraError('capture time-lapse frame', captureFrame),
+    );
   });
   return {};
 }

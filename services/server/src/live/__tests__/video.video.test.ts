@@ -187,3 +187,20 @@ describe('recording', () => {
     await expect.poll(() => camera.getCounters().openRtspSessions).toBe(0);
   });
 });
+
+test('a tour goes on while MediaMTX restarts', async () => {
+  const { camera, path } = await addCamera();
+  for (const pan of [-0.1, 0.1]) {
+    camera.setPosition({ pan });
+    await user.api.post(`${path}/presets`, { kind: 'patrol', name: 'Point', dwellSec: 5 });
+  }
+  await user.api.get((await openStream(user, path)).hlsUrl);
+  await user.api.post(`${path}/tour`, { running: true });
+  await expect.poll(() => camera.getPosition().pan).toBe(-0.1);
+
+  await mediaMtx.stop();
+  await expect.poll(() => camera.getPosition().pan).toBe(0.1);
+  await mediaMtx.start();
+
+  expect((await user.api.get(`${path}/tour`)).body.running).toBe(true);
+});
