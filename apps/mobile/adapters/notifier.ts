@@ -12,6 +12,8 @@ import { prepareAndroidOptions } from './notificationOptions';
 
 const ALARM_ID_PREFIX = 'alarm';
 const WARNING_ID = 'warning';
+/** Android silently drops new notifications once an app shows 24 to 50, depending on the phone. */
+const MAX_DISPLAYED_ALARM_COUNT = 15;
 
 let alarmOpenedHandler: ((alarmId: string) => void) | null = null;
 /** The alarm of a tap that arrived before the app set its handler. */
@@ -83,10 +85,29 @@ function prepareWarning(text: NotificationText): Promise<Notification> {
   return prepareNotification(WARNING_ID, 'warnings', text);
 }
 
+/** Newest first. */
+async function listDisplayedAlarms(): Promise<{ notificationId: string; deviceId: string }[]> {
+  const notifications = await notifee.getDisplayedNotifications();
+  return notifications
+    .sort((first, second) => Number(second.date) - Number(first.date))
+    .flatMap(({ id = '' }) => {
+      const deviceId = parseNotificationId(id)?.deviceId;
+      return deviceId ? [{ notificationId: id, deviceId }] : [];
+    });
+}
+
+async function clearOldestAlarms(): Promise<void> {
+  const alarms = await listDisplayedAlarms();
+  for (const { notificationId } of alarms.slice(MAX_DISPLAYED_ALARM_COUNT)) {
+    await notifee.cancelDisplayedNotification(notificationId);
+  }
+}
+
 export const notifier: Notifier = {
   async showAlarm(alarm, text) {
     const notificationId = buildNotificationId(alarm.deviceId, alarm.id);
     await notifee.displayNotification(await prepareNotification(notificationId, 'alarms', text));
+    await clearOldestAlarms();
   },
   async showWarning(text) {
     await notifee.displayNotification(await prepareWarning(text));
@@ -102,9 +123,8 @@ export const notifier: Notifier = {
   },
   cancelScheduledWarning: () => notifee.cancelTriggerNotification(WARNING_ID),
   async clearAlarms(keptDeviceIds) {
-    for (const { id = '' } of await notifee.getDisplayedNotifications()) {
-      const deviceId = parseNotificationId(id)?.deviceId;
-      if (deviceId && !keptDeviceIds?.has(deviceId)) await notifee.cancelDisplayedNotification(id);
+    for (const { notificationId, deviceId } of await listDisplayedAlarms()) {
+      if (!keptDeviceIds?.has(deviceId)) await notifee.cancelDisplayedNotification(notificationId);
     }
   },
   onAlarmOpened(handler) {

@@ -3,7 +3,7 @@ import { hasErrorCode } from '../requestError';
 import { isSameVector } from './ptzVector';
 
 export const MIN_MOVE_INTERVAL_MS = 50;
-/** Phones allow only four or five connections to a host, and the stop must find a free one. */
+/** Phones limit the connections to a host, and the stop must find a free one. */
 export const MAX_UNANSWERED_MOVES = 2;
 const MAX_STOP_ATTEMPTS = 3;
 const STOP_RETRY_DELAY_MS = 100;
