@@ -116,8 +116,7 @@ test('motion that continues after steering raises an alarm once the camera has s
 test('alarms resume after the camera reboots', async () => {
   const { camera } = await addSubscribedCamera();
   camera.reboot(500);
-  camera.clearRequests();
-  await pollWhileAdvancing(() => camera.getRequests('PullMessages')).not.toEqual([]);
+  await pollWhileAdvancing(() => camera.getCounters().openSubscriptions).toBe(1);
   triggerSensor(camera);
   await expect.poll(listAlarms).toHaveLength(1);
 });
