@@ -38,6 +38,7 @@ export function ListPlaceholder({
   noMatches,
 }: ListPlaceholderProps) {
   const { t } = useTranslation(['listStates', 'ui']);
+  const retryAction = { label: t('ui:retry'), onPress: state.refetch };
 
   switch (state.kind) {
     case 'content':
@@ -57,7 +58,7 @@ export function ListPlaceholder({
           tone="danger"
           title={t(`${list}.failed`)}
           message={state.errorMessage ?? undefined}
-          action={{ label: t('ui:retry'), onPress: state.refetch }}
+          action={retryAction}
         />
       );
     case 'offlineNoCache':
@@ -67,6 +68,7 @@ export function ListPlaceholder({
           tone="warning"
           title={t('offlineNoCacheTitle')}
           message={t(`${list}.offlineNoCache`)}
+          action={retryAction}
         />
       );
     case 'offlineEmptyCache':
@@ -76,6 +78,7 @@ export function ListPlaceholder({
           tone="neutral"
           title={t('offlineEmptyCacheTitle')}
           message={t(`${list}.offlineEmptyCache`)}
+          action={retryAction}
         />
       );
   }
