@@ -10,12 +10,17 @@ import type { SteeringController } from './steeringController';
 
 type PresetFields = Pick<Preset, 'kind' | 'name' | 'dwellSec'>;
 
-function convertToPreset({ cameraToken, hasThumbnail, savedAt, ...fields }: PresetRecord): Preset {
+function convertToPreset(
+  { cameraToken, hasThumbnail, savedAt, ...fields }: PresetRecord,
+  { record }: Camera,
+): Preset {
+  const isThumbnailVisible =
+    hasThumbnail && record.historyFrom !== null && savedAt >= record.historyFrom;
   const params = { deviceId: fields.deviceId, presetId: fields.id };
   return {
     ...fields,
     lost: cameraToken === null,
-    thumbnailUrl: hasThumbnail ? buildPath(endpoints.getPresetThumbnail, params) : null,
+    thumbnailUrl: isThumbnailVisible ? buildPath(endpoints.getPresetThumbnail, params) : null,
     savedAt: savedAt.toISOString(),
   };
 }
@@ -37,7 +42,8 @@ export function createPresetEditor(
   const { database, images, events } = services;
   const deviceId = camera.id;
   const runExclusively = pLimit(1);
-  const listPresets = () => controller.getPresets().map(convertToPreset);
+  const listPresets = () =>
+    controller.getPresets().map((preset) => convertToPreset(preset, camera));
 
   function requirePreset(presetId: string): PresetRecord {
     const preset = controller.getPresets().find(({ id }) => id === presetId);
@@ -65,7 +71,7 @@ export function createPresetEditor(
       );
     const index = presets.findIndex(({ id }) => id === preset.id);
     await storePresets(index === -1 ? [...presets, preset] : presets.with(index, preset));
-    return convertToPreset(requirePreset(preset.id));
+    return convertToPreset(requirePreset(preset.id), camera);
   }
 
   async function createPreset(fields: PresetFields): Promise<Preset> {

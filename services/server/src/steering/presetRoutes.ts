@@ -1,4 +1,5 @@
 import { endpoints } from '@tiltwatch/contracts';
+import { findAssignment } from '../devices/assignmentQueries';
 import { ApiError } from '../http/apiError';
 import { sendFile } from '../http/sendFile';
 import type { ServerContext } from '../serverContext';
@@ -6,7 +7,7 @@ import { getPresetThumbnailKey } from './positionCapture';
 import type { GetSteeringWorker } from './steeringWorker';
 
 export function addPresetRoutes(
-  { routes, images }: ServerContext,
+  { routes, database, images }: ServerContext,
   getWorker: GetSteeringWorker,
 ): void {
   const getEditor = (device: { id: string }) => getWorker(device.id).presets;
@@ -43,9 +44,12 @@ export function addPresetRoutes(
     await flushTour();
   });
 
-  routes.addRoute(endpoints.getPresetThumbnail, ({ device, params, response }) => {
+  routes.addRoute(endpoints.getPresetThumbnail, async ({ session, device, params, response }) => {
     const preset = getEditor(device).requirePreset(params.presetId);
-    if (!preset.hasThumbnail) throw new ApiError('not_found', 'The preset has no thumbnail.');
+    const assignment = await findAssignment(database, session.userId, device.id);
+    // A thumbnail is a picture from the time of saving, so it counts as history.
+    const isVisible = preset.hasThumbnail && assignment && preset.savedAt >= assignment.historyFrom;
+    if (!isVisible) throw new ApiError('not_found', 'The preset has no thumbnail.');
     sendFile(response, images.getImagePath(getPresetThumbnailKey(preset)));
   });
 }

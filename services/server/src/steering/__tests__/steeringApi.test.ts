@@ -158,6 +158,18 @@ describe('presets', () => {
     expect((await api.get(thumbnailUrl)).headers.get('content-type')).toBe('image/jpeg');
   });
 
+  test('a later scan of a deleted device shows no thumbnail from before it', async () => {
+    const { path, pairingCode } = await server.addCamera({ users: [user] });
+    const { body: preset } = await api.post(`${path}/presets`, { kind: 'patrol', name: 'A' });
+    await api.delete(path);
+    await clock.advance(1);
+
+    await api.post('/devices', { code: pairingCode, name: 'Gate' });
+
+    expect((await api.get(`${path}/presets`)).body.items).toMatchObject([{ thumbnailUrl: null }]);
+    expect((await api.get(preset.thumbnailUrl)).status).toBe(404);
+  });
+
   test('a new home replaces the old one in its slot', async () => {
     const { camera, savePreset, listPresets } = await addCamera();
     await savePreset('Home', -0.5, 'home');
