@@ -1,20 +1,25 @@
-import { expect, expectAccessible, test } from './support';
+import type { TestServer } from '../support/testServer';
+import { test as base, expect, expectAccessible } from './support';
+import { holdPad, openLiveView } from './support/liveView';
 
-async function openLiveView({ server, operator, phone }) {
-  const device = await server.addCamera({ name: 'Gate', users: [operator] });
-  await phone.launchSignedIn(operator);
-  await phone.page.getByRole('button', { name: /^Gate/ }).tap();
-  return device;
-}
+/** `gate` is a camera that is open in Live View. */
+const test = base.extend<{ gate: Awaited<ReturnType<TestServer['addCamera']>> }>({
+  gate: [
+    async ({ server, operator, phone }, use) => {
+      const gate = await server.addCamera({ name: 'Gate', users: [operator] });
+      await phone.launchSignedIn(operator);
+      await openLiveView(phone, 'Gate');
+      await use(gate);
+    },
+    { auto: true },
+  ],
+});
 
 test('the microphone reaches the camera only while Talk is held', async ({
-  server,
-  operator,
+  gate: { camera },
   phone,
   page,
 }) => {
-  const { camera } = await openLiveView({ server, operator, phone });
-
   const finger = await phone.touch.hold(page.getByRole('button', { name: 'Hold to talk' }));
   await expect.poll(() => camera.getTalkSamples().some((sample) => sample > 1000)).toBe(true);
   await finger.release();
@@ -23,8 +28,23 @@ test('the microphone reaches the camera only while Talk is held', async ({
   expect((await phone.getState()).microphoneActive).toBe(false);
 });
 
-test('Talk says when someone else is talking', async ({ server, operator, phone, page }) => {
-  const { path } = await openLiveView({ server, operator, phone });
+test('Talk starts and ends while another finger holds the pad', async ({ phone, page }) => {
+  await holdPad(phone, { pan: 1 });
+
+  const finger = await phone.touch.hold(page.getByRole('button', { name: 'Hold to talk' }));
+  await expect.poll(() => phone.getState()).toMatchObject({ microphoneActive: true });
+  await finger.release();
+
+  await expect.poll(() => phone.getState()).toMatchObject({ microphoneActive: false });
+  await page.waitForRequest('**/ptz/move');
+});
+
+test('Talk says when someone else is talking', async ({
+  gate: { path },
+  operator,
+  phone,
+  page,
+}) => {
   // The other talker starts just before the app's request, so that their talk cannot time out first.
   await page.route('**/talk', (route) =>
     operator.api.post(`${path}/talk`).then(() => route.continue()),
@@ -35,9 +55,8 @@ test('Talk says when someone else is talking', async ({ server, operator, phone,
   await expect(page.getByText('Someone else is talking.')).toBeVisible();
 });
 
-test('Talk explains a denied microphone', async ({ server, operator, phone, page }) => {
+test('Talk explains a denied microphone', async ({ phone, page }) => {
   await phone.setPermission('microphone', 'denied');
-  await openLiveView({ server, operator, phone });
   await phone.touch.longPress(page.getByRole('button', { name: 'Hold to talk' }));
   await expect(
     page.getByRole('dialog').getByRole('button', { name: 'Open Settings' }),
@@ -45,12 +64,10 @@ test('Talk explains a denied microphone', async ({ server, operator, phone, page
 });
 
 test('a volume is written on release, and reverts when the write fails', async ({
-  server,
-  operator,
+  gate: { camera },
   phone,
   page,
 }) => {
-  const { camera } = await openLiveView({ server, operator, phone });
   camera.updateSettings({ outputLevel: 50 });
   await page.getByRole('button', { name: 'Volume' }).tap();
   const slider = page.getByRole('slider', { name: 'Speaker volume' });
@@ -66,12 +83,9 @@ test('a volume is written on release, and reverts when the write fails', async (
 });
 
 test('the siren asks first, and then shows what the device reports', async ({
-  server,
-  operator,
-  phone,
+  gate: { camera },
   page,
 }) => {
-  const { camera } = await openLiveView({ server, operator, phone });
   camera.setStalled(true);
   const siren = page.getByRole('switch', { name: 'Siren' });
 

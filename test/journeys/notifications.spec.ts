@@ -190,3 +190,16 @@ test('a long outage in the background posts a warning until the feed returns', a
   await phone.setAirplaneMode(false);
   await expect(phone.getNotifications()).toHaveCount(0);
 });
+
+test('only a removed device loses its notifications', async ({ gate, server, operator, phone }) => {
+  const dock = await server.addCamera({ name: 'Dock', users: [operator] });
+  await waitForSubscription(dock.camera);
+  await launchRegistered(phone, operator);
+  triggerSensor(gate.camera);
+  triggerSensor(dock.camera);
+  await expect(phone.getNotifications()).toHaveCount(2);
+
+  await server.unassignDevice(dock.deviceId, operator);
+
+  await expect(phone.getNotifications()).toHaveText([/Sensor alarm at Gate/]);
+});
