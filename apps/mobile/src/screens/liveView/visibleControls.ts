@@ -1,6 +1,11 @@
-import { hasCapability, type Capability, type Device } from '@tiltwatch/contracts';
+import {
+  hasCapability,
+  SNAPSHOT_CAPABILITY,
+  type Capability,
+  type Device,
+} from '@tiltwatch/contracts';
 
-const DEVICE_CONTROL_CAPABILITIES: Capability[] = ['talk', 'siren', 'light', 'timelapse'];
+const DEVICE_CONTROL_CAPABILITIES: Capability[] = ['talk', 'siren', 'light', SNAPSHOT_CAPABILITY];
 
 interface VisibleControls {
   /** The pad, home, the patrol points and the tour. */

@@ -1,4 +1,4 @@
-import { hasCapability, type Device } from '@tiltwatch/contracts';
+import { hasCapability, SNAPSHOT_CAPABILITY, type Device } from '@tiltwatch/contracts';
 import { spacing } from '@tiltwatch/design-tokens';
 import { StyleSheet, View } from 'react-native';
 import type { ControlAppearance } from './ControlButton';
@@ -24,7 +24,7 @@ export function DeviceControls({ device, onTalkingChange, ...appearance }: Devic
       )}
       {hasTalk && <VolumeButton {...appearance} deviceId={device.id} />}
       {hasOutput && <OutputSwitches {...appearance} device={device} />}
-      {hasCapability(device, 'timelapse') && (
+      {hasCapability(device, SNAPSHOT_CAPABILITY) && (
         <SnapshotButton {...appearance} deviceId={device.id} />
       )}
     </View>
