@@ -14,7 +14,7 @@ export default defineConfig({
       {
         test: {
           ...timeouts,
-          name: 'server',
+          name: 'unit',
           include: ['{apps,packages,services,dev,test}/**/*.test.ts'],
           exclude: ['**/node_modules/**', VIDEO_TESTS],
           // No test mocks a module, so files can share a worker and its module cache.
