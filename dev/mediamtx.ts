@@ -13,6 +13,8 @@ const READY_MESSAGE = '[API] listener opened';
 const MAX_LOG_LINE_COUNT = 500;
 
 interface MediaMtxOptions {
+  /** The default is the shipped configuration. */
+  configPath?: string;
   /** Further MTX_ variables. `undefined` removes one. */
   overrides?: NodeJS.ProcessEnv;
 }
@@ -41,8 +43,8 @@ async function findFreeAddresses() {
   return addresses;
 }
 
-function spawnMediaMtx(env: NodeJS.ProcessEnv, logLines: string[]) {
-  const child = spawn('mediamtx', [CONFIG_PATH], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+function spawnMediaMtx(configPath: string, env: NodeJS.ProcessEnv, logLines: string[]) {
+  const child = spawn('mediamtx', [configPath], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const killChild = () => child.kill();
   process.once('exit', killChild);
   child.once('close', () => process.off('exit', killChild));
@@ -59,8 +61,8 @@ function spawnMediaMtx(env: NodeJS.ProcessEnv, logLines: string[]) {
   });
 }
 
-/** Runs MediaMTX from the shipped configuration, on free loopback ports and with a random password. */
-export async function startMediaMtx({ overrides }: MediaMtxOptions = {}) {
+/** Runs MediaMTX on free loopback ports and with a random password. */
+export async function startMediaMtx({ configPath = CONFIG_PATH, overrides }: MediaMtxOptions = {}) {
   const addresses = await findFreeAddresses();
   const password = randomBytes(24).toString('hex');
   const childEnvironment = {
@@ -80,7 +82,7 @@ export async function startMediaMtx({ overrides }: MediaMtxOptions = {}) {
   let child: ChildProcess | null = null;
 
   async function start(): Promise<void> {
-    child ??= await spawnMediaMtx(childEnvironment, logLines);
+    child ??= await spawnMediaMtx(configPath, childEnvironment, logLines);
   }
 
   async function stop(): Promise<void> {

@@ -67,6 +67,7 @@ export async function startTestServer({
   const { url } = server;
   const runningCameras = new Map<string, RunningCamera>();
   let userCount = 0;
+  let isStopped = false;
 
   /** Opens another session for a user, without the cost of checking the password. */
   async function openSession(username: string) {
@@ -168,9 +169,15 @@ export async function startTestServer({
       }
     },
 
+    /** Stops the server for good but keeps its data, so that a server process can take over. */
+    async stop() {
+      isStopped = true;
+      await server.close();
+    },
+
     async close() {
       await closeCameras();
-      await server.close();
+      if (!isStopped) await server.close();
       await testDatabase.drop();
       await rm(environment.TILTWATCH_DATA_DIR, { recursive: true });
     },
