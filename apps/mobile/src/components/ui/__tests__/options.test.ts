@@ -1,3 +1,4 @@
+import { expect, test } from 'vitest';
 import { filterOptions } from '../options';
 
 const LABELS = ['North gate', 'Café (rear)', 'Straße', 'Склад'];
