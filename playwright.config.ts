@@ -3,6 +3,8 @@ import { getChromiumLaunchOptions } from './test/journeys/support/chromium';
 import { DEFAULT_VIEWPORT, VIEWPORTS } from './test/journeys/support/viewports';
 
 const VIDEO_JOURNEYS = '**/*.video.spec.ts';
+// `npm test` runs these, and stays under five minutes on two cores. CI also runs the rest.
+const CORE_JOURNEYS = /acceptance check|(steering|tour|emptyState)\.spec/;
 
 export default defineConfig({
   testDir: 'test/journeys',
@@ -26,7 +28,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'journeys', testMatch: '**/*.spec.ts', testIgnore: VIDEO_JOURNEYS },
+    { name: 'journeys', testIgnore: VIDEO_JOURNEYS, grep: CORE_JOURNEYS },
+    { name: 'extended', testIgnore: VIDEO_JOURNEYS, grepInvert: CORE_JOURNEYS },
     { name: 'video', testMatch: VIDEO_JOURNEYS },
     { name: 'screenshots', testDir: 'test/screenshots' },
   ],

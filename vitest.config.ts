@@ -10,6 +10,8 @@ const timeouts = {
 export default defineConfig({
   test: {
     globalSetup: 'test/support/globalSetup.ts',
+    // Each worker runs a server with its own pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
     projects: [
       {
         test: {
