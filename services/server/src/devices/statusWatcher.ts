@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { LimitFunction } from 'p-limit';
 import { applyJitter, sleep } from '../runtime/clock';
 import { coalesceCalls } from '../runtime/coalesceCalls';
 import type { ServerContext } from '../serverContext';
@@ -15,6 +16,7 @@ const LAST_SEEN_RESOLUTION_MS = 60_000;
 export function watchStatus(
   { database, clock, cameras }: ServerContext,
   camera: Camera,
+  limitWrites: LimitFunction,
 ): CameraWorker {
   const { tasks } = camera;
   let savedStatus = camera.status;
@@ -22,7 +24,7 @@ export function watchStatus(
   const saveStatus = coalesceCalls(async () => {
     const { status } = camera;
     if (status === savedStatus) return;
-    await saveDeviceStatus(database, camera.id, status);
+    await limitWrites(() => saveDeviceStatus(database, camera.id, status));
     savedStatus = status;
   });
 

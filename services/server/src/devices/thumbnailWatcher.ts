@@ -1,3 +1,4 @@
+import type { LimitFunction } from 'p-limit';
 import { applyJitter } from '../runtime/clock';
 import { coalesceCalls } from '../runtime/coalesceCalls';
 import type { Camera } from './camera';
@@ -14,11 +15,11 @@ export async function refreshThumbnail(camera: Camera): Promise<void> {
 }
 
 /** Keeps a camera's thumbnail current while the camera is on an account. */
-export function watchThumbnail(camera: Camera): CameraWorker {
+export function watchThumbnail(camera: Camera, limitRefreshes: LimitFunction): CameraWorker {
   const isAvailable = () => camera.isAssigned && camera.isOnline;
   let wasAvailable = isAvailable();
 
-  const runRefresh = coalesceCalls(() => refreshThumbnail(camera));
+  const runRefresh = coalesceCalls(() => limitRefreshes(refreshThumbnail, camera));
   camera.tasks.repeatTask(
     'refresh thumbnail',
     () => applyJitter(THUMBNAIL_INTERVAL_MS),
