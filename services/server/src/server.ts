@@ -100,6 +100,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   try {
     await prepareDatabase(databaseUrl, context.secrets);
+    // Hundreds of starting cameras keep the event loop too busy to open a connection in time.
+    await context.database.fillPool();
     await context.cameras.reloadCameras();
     for (const startFeature of FEATURES) await startFeature(context);
     const httpServer = await startHttpServer(

@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const MIN_POOL_SIZE = 5;
 // SQLSTATEs: connection exception, no resources, database not accepting connections, shutdown.
 const UNAVAILABLE_SQLSTATE = /^(08|53|55000|57)/;
 
@@ -16,6 +17,8 @@ export interface Queryable {
 
 export interface Database extends Queryable {
   runTransaction<Result>(operation: (transaction: Queryable) => Promise<Result>): Promise<Result>;
+  /** Opens the connections that the pool keeps while idle. */
+  fillPool(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -53,7 +56,7 @@ function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
 
 export function createDatabase(databaseUrl: string): Database {
   // Idle connections stay open, so that the first steering command never waits for a new one.
-  const pool = new pg.Pool({ ...getClientConfig(databaseUrl), min: 2 });
+  const pool = new pg.Pool({ ...getClientConfig(databaseUrl), min: MIN_POOL_SIZE });
   // A broken connection also fails its next query. Without a listener, its event ends the process.
   const ignoreError = () => undefined;
   pool.on('error', ignoreError);
@@ -76,6 +79,11 @@ export function createDatabase(databaseUrl: string): Database {
         client.release();
       }
     },
+    async fillPool() {
+      const { queryRows } = createQueryable(pool);
+      await Promise.all(Array.from({ length: MIN_POOL_SIZE }, () => queryRows('SELECT 1')));
+    },
+
     close: () => pool.end(),
   };
 }
