@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { ServerContext } from '../serverContext';
 import { createFirmwareCheck } from './firmwareCheck';
 import { addJobRoutes } from './jobRoutes';
@@ -7,14 +8,18 @@ import { getLastKnownValues } from './lastKnownValueQueries';
 import { addSettingsRoutes } from './settingsRoutes';
 import { createSettingsWorker } from './settingsWorker';
 
+/** A refresh opens several connections to its camera, and every new camera needs one at once. */
+const MAX_CONCURRENT_REFRESHES = 8;
+
 export async function startMaintenance(context: ServerContext): Promise<void> {
   const { database, cameras } = context;
   const cameraSettings = await getLastKnownValues(database, 'settings');
   const firmwareVersions = await getLastKnownValues(database, 'firmware');
   const latestJobs = await listLatestJobs(database);
 
+  const limitRefreshes = pLimit(MAX_CONCURRENT_REFRESHES);
   const getSettingsWorker = cameras.startWorkers((camera) =>
-    createSettingsWorker(context, camera, cameraSettings.get(camera.id)),
+    createSettingsWorker(context, camera, cameraSettings.get(camera.id), limitRefreshes),
   );
   const getFirmwareCheck = cameras.startWorkers((camera) =>
     createFirmwareCheck(context, camera, firmwareVersions.get(camera.id)),

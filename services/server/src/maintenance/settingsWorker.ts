@@ -1,3 +1,4 @@
+import type { LimitFunction } from 'p-limit';
 import type { CameraSettings } from '../cameras/cameraDriver';
 import type { Camera } from '../devices/camera';
 import { ApiError } from '../http/apiError';
@@ -29,6 +30,7 @@ export function createSettingsWorker(
   context: ServerContext,
   camera: Camera,
   storedValue: CameraSettings | undefined,
+  limitRefreshes: LimitFunction,
 ) {
   const { clock } = context;
   const getNextExpiryMs = () => clock.now() + applyJitter(MAX_AGE_MS);
@@ -46,10 +48,12 @@ export function createSettingsWorker(
     },
   });
 
-  const refreshIfExpired = coalesceCalls(async () => {
-    if (clock.now() >= expiresAtMs && (await camera.allowsBackgroundWork()))
-      await camera.ignoreCameraError('refresh settings', settings.refreshValue);
-  });
+  const refreshIfExpired = coalesceCalls(() =>
+    limitRefreshes(async () => {
+      if (clock.now() >= expiresAtMs && (await camera.allowsBackgroundWork()))
+        await camera.ignoreCameraError('refresh settings', settings.refreshValue);
+    }),
+  );
   const getIntervalMs = () => applyJitter(EXPIRY_CHECK_INTERVAL_MS);
   camera.tasks.repeatTask('refresh settings', getIntervalMs, refreshIfExpired);
 
