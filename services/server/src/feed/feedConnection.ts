@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import { isDeepStrictEqual } from 'node:util';
 import { SESSION_ENDED_CLOSE_CODE, type FeedEvent } from '@tiltwatch/contracts';
 import type { WebSocket } from 'ws';
@@ -9,7 +10,7 @@ const MAX_BUFFERED_BYTES = 2 * 1024 * 1024;
 const MAX_UNANSWERED_PINGS = 3;
 
 /** One app's event feed. It sends only what that app's session may see. */
-export function createFeedConnection(socket: WebSocket, session: Session) {
+export function createFeedConnection(socket: WebSocket, transport: Duplex, session: Session) {
   let access: SessionAccess | null = null;
   let unansweredPingCount = 0;
   socket.on('pong', () => {
@@ -18,8 +19,13 @@ export function createFeedConnection(socket: WebSocket, session: Session) {
 
   function sendMessage(message: string): void {
     // An app that has stopped reading reconnects and refetches, instead of filling the server's memory.
-    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-    else socket.send(message);
+    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
+    // One write for each event loop turn, and after any camera command that the same turn sends.
+    if (!transport.writableCorked) {
+      transport.cork();
+      setImmediate(() => transport.uncork());
+    }
+    socket.send(message);
   }
   const sendEvent = (event: FeedEvent) => sendMessage(JSON.stringify(event));
 

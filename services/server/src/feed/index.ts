@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import {
   endpoints,
   FEED_HEARTBEAT_INTERVAL_MS,
@@ -21,8 +22,8 @@ export function startFeed({ routes, events, access, tasks }: ServerContext): voi
     }
   }
 
-  function openConnection(socket: WebSocket, session: Session): void {
-    const connection = createFeedConnection(socket, session);
+  function openConnection(socket: WebSocket, transport: Duplex, session: Session): void {
+    const connection = createFeedConnection(socket, transport, session);
     connections.add(connection);
     const stopWatching = access.watchSession(session, (sessionAccess) => {
       const wasReady = connection.isReady();
@@ -45,7 +46,7 @@ export function startFeed({ routes, events, access, tasks }: ServerContext): voi
         `A user may have ${LIMITS.maxSocketsPerUser} event feeds open at once.`,
       );
     }
-    return (socket) => openConnection(socket, session);
+    return (socket, transport) => openConnection(socket, transport, session);
   });
 
   events.on('feed.publish', publishEvent);

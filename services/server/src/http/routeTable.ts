@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import type {
   BodyOutput,
   Device,
@@ -36,7 +37,8 @@ type HttpHandler<E extends Endpoint> = (
   call: HttpCall<E>,
 ) => Promise<ResponseBody<E>> | ResponseBody<E>;
 
-type SocketListener = (socket: WebSocket) => void;
+/** `transport` is the TCP stream under `socket`. */
+type SocketListener = (socket: WebSocket, transport: Duplex) => void;
 
 /** Throws to refuse the upgrade, or returns the function that receives the socket. */
 type SocketHandler<E extends Endpoint> = (call: AuthorizedCall<E>) => SocketListener;

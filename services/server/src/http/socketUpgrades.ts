@@ -53,7 +53,7 @@ export function acceptSocketUpgrades(
       const receiveSocket = await authorizeUpgrade(request);
       socketServer.handleUpgrade(request, connection, head, (socket) => {
         socket.on('error', () => socket.terminate());
-        receiveSocket(socket);
+        receiveSocket(socket, connection);
       });
     } catch (error) {
       const apiError = convertToApiError(error);
