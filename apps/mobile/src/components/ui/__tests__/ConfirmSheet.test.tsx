@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import '../../../i18n';
 import { ConfirmSheet } from '../ConfirmSheet';
 
 test.each([
