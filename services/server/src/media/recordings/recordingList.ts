@@ -1,5 +1,6 @@
 import type { Page } from '@tiltwatch/contracts';
 import { max } from 'date-fns/max';
+import pLimit from 'p-limit';
 import { runWithDeadline } from '../../cameras/deadline';
 import { listAssignments } from '../../devices/assignmentQueries';
 import type { Camera } from '../../devices/camera';
@@ -9,6 +10,7 @@ import type { TimeRange } from '../localDay';
 import { formatClipId, type Clip, type ClipSource, type ClipSources } from './clip';
 
 const SOURCE_TIMEOUT_MS = 5000;
+const MAX_CONCURRENT_DISK_READS = 8;
 
 interface ClipFilter {
   userId: string;
@@ -29,7 +31,7 @@ function comparePageKeys(first: PageKey, second: PageKey): number {
   return first.at.getTime() - second.at.getTime() || first.id.localeCompare(second.id, 'en');
 }
 
-/** Asks every source of every device at once. One that fails or is slow is reported, not awaited. */
+/** Merges every source of every device. One that fails or is slow is reported, not awaited. */
 export async function listVisibleClips(
   { cameras, clock, database }: ServerContext,
   sources: ClipSources,
@@ -39,33 +41,46 @@ export async function listVisibleClips(
   const historyStarts = new Map(assignments.map((row) => [row.deviceId, row.historyFrom]));
   const unavailableDeviceIds = new Set<string>();
 
-  async function listSourceClips(camera: Camera, source: ClipSource): Promise<Clip[]> {
+  /** The oldest clips found so far. One more than a page shows that another page follows. */
+  let clips: Clip[] = [];
+
+  async function collectClips(camera: Camera, source: ClipSource): Promise<void> {
     const from = max([day.from, after?.at ?? day.from, historyStarts.get(camera.id) ?? day.to]);
-    if (from >= day.to) return [];
+    // Once the page is full, a later clip cannot be on it, and is not worth reading.
+    const lastClip = clips[limit];
+    const to = lastClip ? new Date(lastClip.startMs + 1) : day.to;
+    if (from >= to) return;
     try {
       const deadline = { host: camera.record.name, timeoutMs: SOURCE_TIMEOUT_MS };
-      // One extra clip shows that another page follows, and one may be the cursor's own.
-      return await runWithDeadline(clock, deadline, () =>
-        source.listClips(camera, { from, to: day.to }, limit + 2),
+      // One of them may be the cursor's own clip.
+      const sourceClips = await runWithDeadline(clock, deadline, () =>
+        source.listClips(camera, { from, to }, limit + 2),
       );
+      clips = [
+        ...clips,
+        ...sourceClips.filter((clip) => !after || comparePageKeys(getPageKey(clip), after) > 0),
+      ]
+        .sort(
+          (first, second) =>
+            first.startMs - second.startMs ||
+            comparePageKeys(getPageKey(first), getPageKey(second)),
+        )
+        .slice(0, limit + 1);
     } catch (error) {
       if (camera.isOnline) camera.logger.warn({ err: error }, 'Listing clips failed');
       unavailableDeviceIds.add(camera.id);
-      return [];
     }
   }
 
   const assignedCameras = await cameras.loadAssignedCameras([...historyStarts.keys()]);
-  const clipLists = await Promise.all(
-    assignedCameras.flatMap((camera) =>
-      Object.values(sources).map((source) => listSourceClips(camera, source)),
+  await Promise.all([
+    ...assignedCameras
+      .filter((camera) => camera.hasCapability('sd'))
+      .map((camera) => collectClips(camera, sources.sd)),
+    pLimit(MAX_CONCURRENT_DISK_READS).map(assignedCameras, (camera) =>
+      collectClips(camera, sources.server),
     ),
-  );
-  const clips = clipLists
-    .flat()
-    .map((clip) => ({ ...clip, pageKey: getPageKey(clip) }))
-    .filter(({ pageKey }) => !after || comparePageKeys(pageKey, after) > 0)
-    .sort((first, second) => comparePageKeys(first.pageKey, second.pageKey));
+  ]);
   return {
     ...buildPage(clips, limit, getPageKey),
     unavailableDeviceIds: [...unavailableDeviceIds],

@@ -8,7 +8,6 @@ const requireSdCard = (camera: Camera) => requireFeature(camera.driver.sdCard, '
 /** The clips that a camera recorded to its own SD card. */
 export const sdCardSource: ClipSource = {
   async listClips(camera, { from, to }, limit) {
-    if (!camera.hasCapability('sd')) return [];
     const { online, sdStatus } = camera.toDevice();
     if (sdStatus === 'formatting' || (!online && sdStatus === 'none')) return [];
     if (!online) throw new ApiError('device_offline', 'The device is offline.');
