@@ -4,6 +4,7 @@ import {
   feedEventSchema,
   type FeedEvent,
   type FeedEventOf,
+  type FollowToursMessage,
 } from '@tiltwatch/contracts';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
@@ -31,6 +32,28 @@ export function subscribeToFeed<Type extends FeedEvent['type']>(
   };
   listeners.add(listener);
   return () => void listeners.delete(listener);
+}
+
+// One entry for each open Live View.
+const tourFollowers = new Set<{ deviceId: string }>();
+let readySocket: WebSocket | null = null;
+
+function sendFollowedTours(): void {
+  const deviceIds = [...new Set([...tourFollowers].map(({ deviceId }) => deviceId))];
+  readySocket?.send(
+    JSON.stringify({ type: 'tours.follow', deviceIds } satisfies FollowToursMessage),
+  );
+}
+
+/** A hundred tours make dozens of events a second, so the app gets only those that it follows. */
+export function followTour(deviceId: string): () => void {
+  const follower = { deviceId };
+  tourFollowers.add(follower);
+  sendFollowedTours();
+  return () => {
+    tourFollowers.delete(follower);
+    sendFollowedTours();
+  };
 }
 
 function discardSocket(socket: WebSocket): void {
@@ -62,6 +85,7 @@ export function startEventFeed(): () => void {
     clearTimeout(timer);
     if (socket) discardSocket(socket);
     socket = null;
+    readySocket = null;
   }
 
   function handleFailure(): void {
@@ -76,7 +100,11 @@ export function startEventFeed(): () => void {
     // A newer server may send event types that this app does not know.
     const event = feedEventSchema.safeParse(JSON.parse(String(message.data))).data;
     if (!event) return;
-    if (event.type === 'feed.ready') setFailureCount(0);
+    if (event.type === 'feed.ready') {
+      setFailureCount(0);
+      readySocket = socket;
+      sendFollowedTours();
+    }
     listeners.forEach((listener) => listener(event));
   }
 

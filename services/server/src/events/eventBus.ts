@@ -6,6 +6,8 @@ export interface Audience {
   deviceId?: string;
   userIds?: string[];
   sessionId?: string;
+  /** Leaves out the apps that have said they do not follow this device's tour. */
+  tourDeviceId?: string;
 }
 
 interface ServerEvents {
@@ -22,6 +24,7 @@ interface ServerEvents {
   'alarm.frameDeleted': [alarmId: string];
   'storage.changed': [storage: StorageStatus];
   'feed.opened': [session: { id: string; userId: string }];
+  'feed.tourFollowed': [sessionId: string, deviceId: string];
   'feed.publish': [audience: Audience, event: FeedEvent];
 }
 

@@ -2,15 +2,26 @@ import type { Duplex } from 'node:stream';
 import {
   endpoints,
   FEED_HEARTBEAT_INTERVAL_MS,
+  followToursSchema,
   LIMITS,
   type FeedEvent,
 } from '@tiltwatch/contracts';
-import type { WebSocket } from 'ws';
+import type { RawData, WebSocket } from 'ws';
 import type { Audience } from '../events/eventBus';
 import { ApiError } from '../http/apiError';
 import type { Session } from '../http/routeTable';
 import type { ServerContext } from '../serverContext';
 import { createFeedConnection, type FeedConnection } from './feedConnection';
+
+const POLICY_VIOLATION_CLOSE_CODE = 1008;
+
+function parseFollowedTourIds(data: RawData): string[] | null {
+  try {
+    return followToursSchema.parse(JSON.parse(String(data))).deviceIds;
+  } catch {
+    return null;
+  }
+}
 
 export function startFeed({ routes, events, access, tasks }: ServerContext): void {
   const connections = new Set<FeedConnection>();
@@ -29,6 +40,13 @@ export function startFeed({ routes, events, access, tasks }: ServerContext): voi
       const wasReady = connection.isReady();
       connection.applyAccess(sessionAccess);
       if (connection.isReady() && !wasReady) events.emit('feed.opened', session);
+    });
+    socket.on('message', (data) => {
+      const deviceIds = parseFollowedTourIds(data);
+      if (!deviceIds) return socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Expected tours.follow');
+      for (const deviceId of connection.followTours(deviceIds)) {
+        events.emit('feed.tourFollowed', session.id, deviceId);
+      }
     });
     socket.once('close', () => {
       stopWatching();

@@ -15,7 +15,7 @@ const DEFAULT_SETTINGS: SteeringSettings = {
 const STOPPED_TOUR: TourRecord = { running: false, currentPresetId: null, lastStop: null };
 
 export async function startSteering(context: ServerContext): Promise<void> {
-  const { database, cameras } = context;
+  const { database, cameras, events, tasks } = context;
   // Only this server writes these tables, so one read at start-up is enough.
   const [presets, tours, settings] = await Promise.all([
     listAllPresets(database),
@@ -30,6 +30,9 @@ export async function startSteering(context: ServerContext): Promise<void> {
       settings: settings.get(camera.id) ?? DEFAULT_SETTINGS,
     }),
   );
+  events.on('feed.tourFollowed', (sessionId, deviceId) => {
+    tasks.runTask('publish followed tour', async () => getWorker(deviceId).publishTour(sessionId));
+  });
   addSteeringRoutes(context, getWorker);
   addPresetRoutes(context, getWorker);
 }

@@ -31,6 +31,14 @@ export function createSteeringWorker(
     savedTour = tour;
   });
 
+  function publishTour(sessionId?: string): void {
+    const audience = { deviceId: camera.id, tourDeviceId: camera.id, sessionId };
+    events.emit('feed.publish', audience, {
+      type: 'tour.changed',
+      tour: controller.getTourState(),
+    });
+  }
+
   const listener: SteeringListener = {
     onSteeringChange: () =>
       publishEvent({ type: 'steering.changed', steering: controller.getSteeringState() }),
@@ -41,7 +49,7 @@ export function createSteeringWorker(
         newestTour = tour;
         camera.tasks.retryTask('save tour', flushTour);
       }
-      publishEvent({ type: 'tour.changed', tour });
+      publishTour();
       camera.updateActivity({ touring: tour.running });
     },
     onMotionChange: (isMoving) => events.emit('steering.motionChanged', camera.id, isMoving),
@@ -65,6 +73,7 @@ export function createSteeringWorker(
     controller,
     presets,
     flushTour,
+    publishTour,
     updateSettings: (change: Partial<SteeringSettings>) => runExclusively(updateSettings, change),
     handleChange: () => controller.handleCameraChange(),
     close: () => controller.close().finally(flushTour),

@@ -43,7 +43,7 @@ export function useLiveView(device: Device) {
     isPictureLive: picture.state === 'live',
   });
 
-  useEffect(() => subscribeToSteeringEvents(), []);
+  useEffect(() => subscribeToSteeringEvents(device.id), [device.id]);
   useFocusEffect(keepScreenAwake);
   useHardwareBack(isDrawerOpen || isFullScreen, () =>
     isDrawerOpen ? setIsDrawerOpen(false) : setIsFullScreen(false),

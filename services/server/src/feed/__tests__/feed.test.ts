@@ -67,3 +67,38 @@ test("refuses a socket past the user's limit", async () => {
   await Promise.all(Array.from({ length: LIMITS.maxSocketsPerUser }, api.openFeed));
   await expect(api.openFeed()).rejects.toThrow('429');
 });
+
+test('sends the tour events of followed devices only, starting with their state', async () => {
+  const user = await server.addUser();
+  const [followed, other] = [
+    await server.addCamera({ users: [user] }),
+    await server.addCamera({ users: [user] }),
+  ];
+  const feed = await user.api.openFeed();
+  const listTourDeviceIds = () => feed.getEvents('tour.changed').map(({ tour }) => tour.deviceId);
+  feed.socket.send(JSON.stringify({ type: 'tours.follow', deviceIds: [followed.deviceId] }));
+  await expect.poll(listTourDeviceIds).toEqual([followed.deviceId]);
+
+  for (const { path } of [other, followed])
+    await user.api.post(`${path}/presets`, { kind: 'patrol', name: 'Gate' });
+
+  await expect.poll(listTourDeviceIds).toEqual([followed.deviceId, followed.deviceId]);
+});
+
+test("does not let a user follow another user's tour", async () => {
+  const [owner, { api }] = await Promise.all([server.addUser(), server.addUser()]);
+  const { deviceId } = await server.addCamera({ users: [owner] });
+  const feed = await api.openFeed();
+
+  feed.socket.send(JSON.stringify({ type: 'tours.follow', deviceIds: [deviceId] }));
+  feed.socket.close();
+  await feed.closeCode;
+
+  expect(feed.getEvents('tour.changed')).toEqual([]);
+});
+
+test('closes at a message that it does not know', async () => {
+  const feed = await (await server.addUser()).api.openFeed();
+  feed.socket.send('{');
+  expect(await feed.closeCode).toBe(1008);
+});
