@@ -14,7 +14,7 @@ export const FEED_HEARTBEAT_INTERVAL_MS = 10_000;
 /** The WebSocket close code for a session that was signed out, disabled or given a new password. */
 export const SESSION_ENDED_CLOSE_CODE = 4401;
 
-const MAX_FOLLOWED_TOURS = 32;
+const MAX_FOLLOWED_DEVICES = 32;
 
 function defineEvent<const Type extends string, Shape extends z.ZodRawShape>(
   type: Type,
@@ -47,12 +47,12 @@ export const feedEventSchema = z.discriminatedUnion('type', [
 export type FeedEvent = z.infer<typeof feedEventSchema>;
 export type FeedEventOf<Type extends FeedEvent['type']> = Extract<FeedEvent, { type: Type }>;
 
-/** The one message that a client may send. Until it does, it gets the tour events of all its devices. */
-export const followToursSchema = z.object({
-  type: z.literal('tours.follow'),
-  deviceIds: z.array(idSchema).max(MAX_FOLLOWED_TOURS),
+/** The one message that a client may send. Until it does, it gets the steering events of all its devices. */
+export const followSteeringSchema = z.object({
+  type: z.literal('steering.follow'),
+  deviceIds: z.array(idSchema).max(MAX_FOLLOWED_DEVICES),
 });
-export type FollowToursMessage = z.infer<typeof followToursSchema>;
+export type FollowSteeringMessage = z.infer<typeof followSteeringSchema>;
 
 export const eventEndpoints = {
   openEventFeed: defineEndpoint({
@@ -61,7 +61,7 @@ export const eventEndpoints = {
     access: 'view',
     summary:
       "Sends this user's events as JSON text messages. Nothing is replayed: refetch after a gap. " +
-      `Send \`{"type": "tours.follow", "deviceIds": [...]}\` to get \`tour.changed\` for those devices only (at most ${MAX_FOLLOWED_TOURS}), starting with their present state. ` +
+      `Send \`{"type": "steering.follow", "deviceIds": [...]}\` to get \`steering.changed\` and \`tour.changed\` for those devices only (at most ${MAX_FOLLOWED_DEVICES}), starting with their present state. ` +
       'Any other message closes the feed with code 1008.',
     mediaType: 'websocket',
   }),

@@ -4,7 +4,7 @@ import {
   feedEventSchema,
   type FeedEvent,
   type FeedEventOf,
-  type FollowToursMessage,
+  type FollowSteeringMessage,
 } from '@tiltwatch/contracts';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
@@ -35,24 +35,24 @@ export function subscribeToFeed<Type extends FeedEvent['type']>(
 }
 
 // One entry for each open Live View.
-const tourFollowers = new Set<{ deviceId: string }>();
+const steeringFollowers = new Set<{ deviceId: string }>();
 let readySocket: WebSocket | null = null;
 
-function sendFollowedTours(): void {
-  const deviceIds = [...new Set([...tourFollowers].map(({ deviceId }) => deviceId))];
+function sendFollowedDevices(): void {
+  const deviceIds = [...new Set([...steeringFollowers].map(({ deviceId }) => deviceId))];
   readySocket?.send(
-    JSON.stringify({ type: 'tours.follow', deviceIds } satisfies FollowToursMessage),
+    JSON.stringify({ type: 'steering.follow', deviceIds } satisfies FollowSteeringMessage),
   );
 }
 
 /** A hundred tours make dozens of events a second, so the app gets only those that it follows. */
-export function followTour(deviceId: string): () => void {
+export function followSteering(deviceId: string): () => void {
   const follower = { deviceId };
-  tourFollowers.add(follower);
-  sendFollowedTours();
+  steeringFollowers.add(follower);
+  sendFollowedDevices();
   return () => {
-    tourFollowers.delete(follower);
-    sendFollowedTours();
+    steeringFollowers.delete(follower);
+    sendFollowedDevices();
   };
 }
 
@@ -103,7 +103,7 @@ export function startEventFeed(): () => void {
     if (event.type === 'feed.ready') {
       setFailureCount(0);
       readySocket = socket;
-      sendFollowedTours();
+      sendFollowedDevices();
     }
     listeners.forEach((listener) => listener(event));
   }

@@ -6,8 +6,8 @@ export interface Audience {
   deviceId?: string;
   userIds?: string[];
   sessionId?: string;
-  /** Leaves out the apps that have said they do not follow this device's tour. */
-  tourDeviceId?: string;
+  /** Leaves out the apps that have said they do not follow this device's steering. */
+  steeringDeviceId?: string;
 }
 
 interface ServerEvents {
@@ -24,7 +24,7 @@ interface ServerEvents {
   'alarm.frameDeleted': [alarmId: string];
   'storage.changed': [storage: StorageStatus];
   'feed.opened': [session: { id: string; userId: string }];
-  'feed.tourFollowed': [sessionId: string, deviceId: string];
+  'feed.steeringFollowed': [sessionId: string, deviceId: string];
   'feed.publish': [audience: Audience, event: FeedEvent];
 }
 

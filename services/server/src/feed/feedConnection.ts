@@ -12,8 +12,8 @@ const MAX_UNANSWERED_PINGS = 3;
 /** One app's event feed. It sends only what that app's session may see. */
 export function createFeedConnection(socket: WebSocket, transport: Duplex, session: Session) {
   let access: SessionAccess | null = null;
-  /** Null follows every tour. */
-  let followedTourIds: string[] | null = null;
+  /** Null follows the steering of every device. */
+  let followedDeviceIds: string[] | null = null;
   let unansweredPingCount = 0;
   socket.on('pong', () => {
     unansweredPingCount = 0;
@@ -51,19 +51,20 @@ export function createFeedConnection(socket: WebSocket, transport: Duplex, sessi
     sendMessage,
     isReady: () => access !== null,
 
-    isInAudience({ deviceId, userIds, sessionId, tourDeviceId }: Audience): boolean {
+    isInAudience({ deviceId, userIds, sessionId, steeringDeviceId }: Audience): boolean {
       return (
         access !== null &&
         (deviceId === undefined || access.cameras.has(deviceId)) &&
-        (tourDeviceId === undefined || (followedTourIds?.includes(tourDeviceId) ?? true)) &&
+        (steeringDeviceId === undefined ||
+          (followedDeviceIds?.includes(steeringDeviceId) ?? true)) &&
         (userIds === undefined || userIds.includes(session.userId)) &&
         (sessionId === undefined || sessionId === session.id)
       );
     },
 
     /** Returns those of `deviceIds` that are on the account. */
-    followTours(deviceIds: string[]): string[] {
-      followedTourIds = deviceIds;
+    followSteering(deviceIds: string[]): string[] {
+      followedDeviceIds = deviceIds;
       return deviceIds.filter((deviceId) => access?.cameras.has(deviceId));
     },
 

@@ -2,7 +2,7 @@ import type { Duplex } from 'node:stream';
 import {
   endpoints,
   FEED_HEARTBEAT_INTERVAL_MS,
-  followToursSchema,
+  followSteeringSchema,
   LIMITS,
   type FeedEvent,
 } from '@tiltwatch/contracts';
@@ -15,9 +15,9 @@ import { createFeedConnection, type FeedConnection } from './feedConnection';
 
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
-function parseFollowedTourIds(data: RawData): string[] | null {
+function parseFollowedDeviceIds(data: RawData): string[] | null {
   try {
-    return followToursSchema.parse(JSON.parse(String(data))).deviceIds;
+    return followSteeringSchema.parse(JSON.parse(String(data))).deviceIds;
   } catch {
     return null;
   }
@@ -42,10 +42,10 @@ export function startFeed({ routes, events, access, tasks }: ServerContext): voi
       if (connection.isReady() && !wasReady) events.emit('feed.opened', session);
     });
     socket.on('message', (data) => {
-      const deviceIds = parseFollowedTourIds(data);
-      if (!deviceIds) return socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Expected tours.follow');
-      for (const deviceId of connection.followTours(deviceIds)) {
-        events.emit('feed.tourFollowed', session.id, deviceId);
+      const deviceIds = parseFollowedDeviceIds(data);
+      if (!deviceIds) return socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Expected steering.follow');
+      for (const deviceId of connection.followSteering(deviceIds)) {
+        events.emit('feed.steeringFollowed', session.id, deviceId);
       }
     });
     socket.once('close', () => {

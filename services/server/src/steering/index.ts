@@ -30,8 +30,10 @@ export async function startSteering(context: ServerContext): Promise<void> {
       settings: settings.get(camera.id) ?? DEFAULT_SETTINGS,
     }),
   );
-  events.on('feed.tourFollowed', (sessionId, deviceId) => {
-    tasks.runTask('publish followed tour', async () => getWorker(deviceId).publishTour(sessionId));
+  events.on('feed.steeringFollowed', (sessionId, deviceId) => {
+    tasks.runTask('publish steering state', async () =>
+      getWorker(deviceId).publishState(sessionId),
+    );
   });
   addSteeringRoutes(context, getWorker);
   addPresetRoutes(context, getWorker);

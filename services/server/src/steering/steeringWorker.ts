@@ -18,8 +18,6 @@ export function createSteeringWorker(
   stored: StoredSteering,
 ) {
   const { database, events, clock } = services;
-  const publishEvent = (event: FeedEvent) =>
-    events.emit('feed.publish', { deviceId: camera.id }, event);
   const runExclusively = pLimit(1);
   let newestTour = stored.tour;
   let savedTour = stored.tour;
@@ -31,12 +29,18 @@ export function createSteeringWorker(
     savedTour = tour;
   });
 
-  function publishTour(sessionId?: string): void {
-    const audience = { deviceId: camera.id, tourDeviceId: camera.id, sessionId };
-    events.emit('feed.publish', audience, {
-      type: 'tour.changed',
-      tour: controller.getTourState(),
-    });
+  function publishEvent(event: FeedEvent, sessionId?: string): void {
+    events.emit(
+      'feed.publish',
+      { deviceId: camera.id, steeringDeviceId: camera.id, sessionId },
+      event,
+    );
+  }
+
+  /** Covers what changed before the session began to follow this camera. */
+  function publishState(sessionId: string): void {
+    publishEvent({ type: 'steering.changed', steering: controller.getSteeringState() }, sessionId);
+    publishEvent({ type: 'tour.changed', tour: controller.getTourState() }, sessionId);
   }
 
   const listener: SteeringListener = {
@@ -49,7 +53,7 @@ export function createSteeringWorker(
         newestTour = tour;
         camera.tasks.retryTask('save tour', flushTour);
       }
-      publishTour();
+      publishEvent({ type: 'tour.changed', tour });
       camera.updateActivity({ touring: tour.running });
     },
     onMotionChange: (isMoving) => events.emit('steering.motionChanged', camera.id, isMoving),
@@ -73,7 +77,7 @@ export function createSteeringWorker(
     controller,
     presets,
     flushTour,
-    publishTour,
+    publishState,
     updateSettings: (change: Partial<SteeringSettings>) => runExclusively(updateSettings, change),
     handleChange: () => controller.handleCameraChange(),
     close: () => controller.close().finally(flushTour),

@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 import { endpoints, type TourState } from '@tiltwatch/contracts';
 import { callApi } from '../api';
-import { followTour, subscribeToFeed } from '../eventFeed';
+import { followSteering, subscribeToFeed } from '../eventFeed';
 import { getQueryOptions, updateQueryData } from '../queryCache';
 
 export interface Tour extends TourState {
@@ -32,7 +32,7 @@ export function getTourOptions(deviceId: string) {
 /** Applies the feed's events to the three queries above. Returns the unsubscribe function. */
 export function subscribeToSteeringEvents(openDeviceId: string): () => void {
   const unsubscribers = [
-    followTour(openDeviceId),
+    followSteering(openDeviceId),
     subscribeToFeed('steering.changed', ({ steering }) =>
       updateQueryData(getSteeringOptions(steering.deviceId).queryKey, () => steering),
     ),

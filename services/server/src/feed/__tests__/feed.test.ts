@@ -76,7 +76,7 @@ test('sends the tour events of followed devices only, starting with their state'
   ];
   const feed = await user.api.openFeed();
   const listTourDeviceIds = () => feed.getEvents('tour.changed').map(({ tour }) => tour.deviceId);
-  feed.socket.send(JSON.stringify({ type: 'tours.follow', deviceIds: [followed.deviceId] }));
+  feed.socket.send(JSON.stringify({ type: 'steering.follow', deviceIds: [followed.deviceId] }));
   await expect.poll(listTourDeviceIds).toEqual([followed.deviceId]);
 
   for (const { path } of [other, followed])
@@ -90,7 +90,7 @@ test("does not let a user follow another user's tour", async () => {
   const { deviceId } = await server.addCamera({ users: [owner] });
   const feed = await api.openFeed();
 
-  feed.socket.send(JSON.stringify({ type: 'tours.follow', deviceIds: [deviceId] }));
+  feed.socket.send(JSON.stringify({ type: 'steering.follow', deviceIds: [deviceId] }));
   feed.socket.close();
   await feed.closeCode;
 
