@@ -103,7 +103,6 @@ export function createViteConfig(mode: 'development' | 'production' = 'productio
       },
     },
     build: {
-      minify: false,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: { ...libraryOptions, checks: { eval: false }, onLog: rejectMissingExports },
