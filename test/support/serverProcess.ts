@@ -4,8 +4,6 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
-/** As in `npm start`. */
-const START_ARGUMENTS = ['--heap-growing-percent=30', 'services/server/dist/main.js'];
 
 export function buildServer(): void {
   execFileSync('npm', ['run', '--silent', 'build'], { cwd: ROOT_DIRECTORY, stdio: 'inherit' });
@@ -16,7 +14,7 @@ export async function startServerProcess(
   environment: Record<string, string | undefined>,
   nodeOptions: string[] = [],
 ) {
-  const child = spawn(process.execPath, [...nodeOptions, ...START_ARGUMENTS], {
+  const child = spawn(process.execPath, [...nodeOptions, 'services/server/dist/main.js'], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, PORT: '0', ...environment },
   });
