@@ -25,7 +25,7 @@ export async function createTestDatabase(baseUrl = BASE_URL) {
       await runMaintenanceSql(baseUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
       await runMaintenanceSql(
         baseUrl,
-        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}'`,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}' AND usename = current_user`,
       );
     },
     acceptConnections: () =>
