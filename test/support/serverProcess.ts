@@ -44,5 +44,3 @@ export async function startServerProcess(
     stop: () => sendSignal('SIGTERM'),
   };
 }
-
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
