@@ -5,14 +5,12 @@ import { sendRequest, type RequestInput } from './httpTransport';
 import { hasErrorCode, hasErrorStatus, RequestError } from './requestError';
 import { createAccountGuard, refreshSession, requireSession, sessionStore } from './session';
 
-// These only end something, so they are worth trying even when the app believes it is offline.
-const WRITES_ALLOWED_OFFLINE: Endpoint[] = [endpoints.stopCamera, endpoints.closeStream];
-
+/** A stop is worth trying even when the app believes that it is offline. */
 function isBlockedOffline(endpoint: Endpoint): boolean {
   return (
     connectivityStore.getState().isOffline &&
     endpoint.method !== 'GET' &&
-    !WRITES_ALLOWED_OFFLINE.includes(endpoint)
+    endpoint !== endpoints.stopCamera
   );
 }
 
