@@ -1,5 +1,5 @@
 import type { Alarm } from '@tiltwatch/contracts';
-import type { Session } from '../http/routeTable';
+import type { SessionKey } from '../http/routeTable';
 import type { CoreServices } from '../serverContext';
 import { findAlarm, listViewerIds } from './alarmQueries';
 import { convertToAlarm } from './convertToAlarm';
@@ -27,7 +27,7 @@ export async function notifyRegisteredSessions(
 /** A write to a half-open socket succeeds, so only the app's acknowledgement counts as delivery. */
 export async function sendMissedNotifications(
   services: CoreServices,
-  session: Pick<Session, 'id' | 'userId'>,
+  session: SessionKey,
 ): Promise<void> {
   const records = await listUnacknowledgedAlarms(
     services.database,

@@ -1,9 +1,7 @@
 import type { AlarmType, PushRegistration } from '@tiltwatch/contracts';
 import type { Queryable } from '../database/database';
-import type { Session } from '../http/routeTable';
+import type { SessionKey } from '../http/routeTable';
 import { ALARM_COLUMNS, type AlarmRecord } from './alarmQueries';
-
-type SessionKey = Pick<Session, 'id' | 'userId'>;
 
 /** A type that is already registered keeps its acknowledged position. A new one starts from now. */
 export async function saveRegistration(

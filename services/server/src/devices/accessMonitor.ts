@@ -1,6 +1,6 @@
 import type { Permission } from '@tiltwatch/contracts';
 import { listPermissions } from '../auth/userQueries';
-import type { Session } from '../http/routeTable';
+import type { SessionKey } from '../http/routeTable';
 import { coalesceCalls } from '../runtime/coalesceCalls';
 import type { CoreServices } from '../serverContext';
 import { getUserAccess } from './assignmentQueries';
@@ -11,8 +11,6 @@ export interface SessionAccess {
   permissions: Permission[];
   cameras: ReadonlyMap<string, Camera>;
 }
-
-type SessionKey = Pick<Session, 'id' | 'userId'>;
 
 interface Subscription {
   sessionId: string;

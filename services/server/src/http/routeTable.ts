@@ -18,6 +18,8 @@ export interface Session {
   permissions: Permission[];
 }
 
+export type SessionKey = Pick<Session, 'id' | 'userId'>;
+
 /** What the guards established before the handler runs. */
 export interface AuthorizedCall<E extends Endpoint> {
   session: E['access'] extends 'view' | 'manage' ? Session : null;

@@ -1,6 +1,7 @@
 import type { SourceKind } from '@tiltwatch/contracts';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { getMonotonicTimeMs } from '../../utils/monotonicTime';
 import {
   getNextDeadlineMs,
   reduceConnection,
@@ -12,9 +13,6 @@ import {
 import { isSourceRunning } from './sourceSelection';
 import { StreamPlayback, type StillsOutput } from './streamPlayback';
 import type { VideoOutput } from './videoSource';
-
-// React Native has this monotonic clock, but its global types omit it.
-declare const performance: { now(): number };
 
 export interface PictureState {
   state: ConnectionState;
@@ -76,7 +74,7 @@ export function createLiveConnection(deviceId: string) {
   }
 
   function dispatch(event: ConnectionEvent): void {
-    const nowMs = performance.now();
+    const nowMs = getMonotonicTimeMs();
     connection = reduceConnection(connection, event, nowMs);
     clearTimeout(timer);
     const delayMs = Math.ceil(getNextDeadlineMs(connection) - nowMs);

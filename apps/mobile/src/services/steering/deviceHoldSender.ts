@@ -1,5 +1,6 @@
 import { endpoints } from '@tiltwatch/contracts';
 import { randomUUID } from 'expo-crypto';
+import { getMonotonicTimeMs } from '../../utils/monotonicTime';
 import { callApi } from '../api';
 import type { HoldDependencies } from './hold';
 import { HoldSender } from './holdSender';
@@ -8,11 +9,8 @@ import { HoldSender } from './holdSender';
 const MOVE_TIMEOUT_MS = 2000;
 const STOP_TIMEOUT_MS = 3000;
 
-// React Native provides this global, but its type declarations omit it.
-declare const performance: { now(): number };
-
 const monotonicClock: HoldDependencies['clock'] = {
-  now: () => performance.now(),
+  now: getMonotonicTimeMs,
   setTimeout(callback, delayMs) {
     const timer = setTimeout(callback, delayMs);
     return { cancel: () => clearTimeout(timer) };
