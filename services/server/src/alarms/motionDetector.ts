@@ -56,6 +56,8 @@ export function createMotionDetector(clock: Clock, raiseAlarm: () => void) {
       cameraState = 'settling';
       settlingTimer = clock.setTimeout(() => {
         cameraState = 'stationary';
+        // Otherwise the steps of a tour with short dwells would extend one episode forever.
+        if (activeSources.size === 0) hasEpisodeAlarm = false;
         raiseAlarmIfDue();
       }, SETTLING_TIME_MS);
     }

@@ -93,3 +93,19 @@ test('a second move cancels the settling time of the first', async () => {
   await clock.advance(SETTLING_TIME_MS);
   expect(raiseAlarm).not.toHaveBeenCalled();
 });
+
+test("the camera's own movement does not extend an episode that has ended", async () => {
+  const { clock, raiseAlarm, reportMotion, setCameraMoving } = setUpDetector();
+  reportMotion(true);
+  reportMotion(false);
+  setCameraMoving(true);
+  reportMotion(true);
+  await clock.advance(MOTION_DEBOUNCE_MS);
+  setCameraMoving(false);
+  reportMotion(false);
+  await clock.advance(SETTLING_TIME_MS);
+
+  reportMotion(true);
+
+  expect(raiseAlarm).toHaveBeenCalledTimes(2);
+});
