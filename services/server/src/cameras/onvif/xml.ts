@@ -1,7 +1,9 @@
-import { EntityDecoder } from '@nodable/entities';
-import XMLBuilder from 'fast-xml-builder';
-import { XMLParser } from 'fast-xml-parser';
+import { escapeUTF8 as escapeXml } from 'entities/escape';
+import { Parser } from 'htmlparser2';
 import { CameraError } from '../cameraError';
+
+/** Bounds the recursion of the functions below. Real replies nest about ten levels. */
+const MAX_DEPTH = 100;
 
 type Attributes = Record<string, string>;
 
@@ -15,61 +17,46 @@ export interface XmlElement {
   text: string;
 }
 
-/** The library's `preserveOrder` format: `{ [name]: children, ':@': attributes }` or `{ '#text' }`. */
-interface OrderedNode {
-  [name: string]: OrderedNode[] | Attributes | string | undefined;
-  ':@'?: Attributes;
-  '#text'?: string;
-}
-
-const FORMAT_OPTIONS = { preserveOrder: true, ignoreAttributes: false, attributeNamePrefix: '' };
-const builder = new XMLBuilder(FORMAT_OPTIONS);
-const parser = new XMLParser({
-  ...FORMAT_OPTIONS,
-  // Tokens such as `001` and `1.10` must stay strings.
-  parseTagValue: false,
-  ignoreDeclaration: true,
-  ignorePiTags: true,
-  // Otherwise the parser builds a path string for each node, which is slow in a deep document.
-  jPath: false,
-  entityDecoder: new EntityDecoder({ numericAllowed: true }),
-});
-
-function fromOrderedNodes(nodes: OrderedNode[], parent?: XmlElement): XmlElement[] {
-  const elements: XmlElement[] = [];
-  for (const node of nodes) {
-    for (const [name, content] of Object.entries(node)) {
-      if (!Array.isArray(content)) continue;
-      const attributes = node[':@'] ?? {};
-      const text = content.map((child) => child['#text'] ?? '').join('');
-      const element: XmlElement = { name, attributes, parent, children: [], text };
-      element.children = fromOrderedNodes(content, element);
-      elements.push(element);
-    }
-  }
-  return elements;
-}
-
-function toOrderedNode({ name, attributes, children, text }: XmlElement): OrderedNode {
-  return { [name]: [{ '#text': text }, ...children.map(toOrderedNode)], ':@': attributes };
-}
-
 /** Returns the root element. */
 export function parseXml(xml: string): XmlElement | undefined {
-  // SOAP forbids a DTD, and without one no entity can expand.
+  // SOAP forbids a DTD.
   if (xml.includes('<!DOCTYPE')) {
     throw new CameraError('bad_reply', "The camera's XML reply contains a DOCTYPE.");
   }
-  try {
-    // The library types its result as `any`.
-    return fromOrderedNodes(parser.parse(xml) as OrderedNode[])[0];
-  } catch {
-    throw new CameraError('bad_reply', "The camera's reply is not well-formed XML.");
-  }
+  const document = createElement('', []);
+  const openElements: XmlElement[] = [];
+  const getCurrentElement = () => openElements.at(-1) ?? document;
+  const parser = new Parser(
+    {
+      onopentag(name, attributes) {
+        if (openElements.length >= MAX_DEPTH) {
+          throw new CameraError('bad_reply', `The camera's XML nests over ${MAX_DEPTH} levels.`);
+        }
+        const parent = getCurrentElement();
+        const element = { name, attributes, parent, children: [], text: '' };
+        parent.children.push(element);
+        openElements.push(element);
+      },
+      ontext(text) {
+        getCurrentElement().text += text;
+      },
+      onclosetag() {
+        const element = openElements.pop();
+        if (element) element.text = element.text.trim();
+      },
+    },
+    { xmlMode: true },
+  );
+  parser.end(xml);
+  return document.children[0];
 }
 
-export function serializeXml(element: XmlElement): string {
-  return builder.build([toOrderedNode(element)]);
+export function serializeXml({ name, attributes, children, text }: XmlElement): string {
+  const attributeList = Object.entries(attributes)
+    .map(([attributeName, value]) => ` ${attributeName}="${escapeXml(value)}"`)
+    .join('');
+  const content = escapeXml(text) + children.map(serializeXml).join('');
+  return `<${name}${attributeList}>${content}</${name}>`;
 }
 
 export function createElement(

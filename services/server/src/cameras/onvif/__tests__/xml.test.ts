@@ -31,12 +31,16 @@ test('decodes numeric character references', () => {
   expect(parseXml('<a>&#38;&#xE9;</a>')?.text).toBe('&é');
 });
 
+test('reads CDATA as text, without the white space around it', () => {
+  expect(parseXml('<a>\n  <![CDATA[x&y<z]]>\n</a>')?.text).toBe('x&y<z');
+});
+
 test('rejects entity declarations', () => {
   expect(() => parseXml('<!DOCTYPE a [<!ENTITY b "c">]><a>&b;</a>')).toThrow('DOCTYPE');
 });
 
 test('rejects deep nesting', () => {
-  expect(() => parseXml('<a>'.repeat(50_000))).toThrow('not well-formed');
+  expect(() => parseXml('<a>'.repeat(50_000))).toThrow('nests over 100 levels');
 });
 
 test.each([
