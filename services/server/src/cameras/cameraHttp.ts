@@ -1,13 +1,16 @@
+import http, { type IncomingHttpHeaders, type IncomingMessage } from 'node:http';
+import https from 'node:https';
 import { pipeline, type Readable, Transform } from 'node:stream';
-import { type Dispatcher, Pool } from 'undici';
 import type { Clock, Timer } from '../runtime/clock';
 import { CameraError } from './cameraError';
 import { createChallengeAuthenticator, type Credentials } from './challengeAuth';
 import { runWithDeadline } from './deadline';
-import { createTimeoutError, toCameraError } from './networkError';
+import { createTimeoutError, isConnectionReset, toCameraError } from './networkError';
 
 /** Longer than the status poll interval, so that a PTZ command finds an open connection. */
 const KEEP_ALIVE_MS = 30_000;
+/** One for snapshots and one for commands. A camera accepts few connections. */
+const MAX_IDLE_CONNECTIONS = 2;
 
 export interface CameraRequest {
   method: 'GET' | 'POST';
@@ -18,12 +21,14 @@ export interface CameraRequest {
   timeoutMs: number;
   /** A longer response body fails as `bad_reply`. */
   maxBytes: number;
+  /** Allows a retry if an idle connection turns out to be closed. */
+  isIdempotent?: boolean;
   signal?: AbortSignal;
 }
 
 export interface CameraResponse<Body> {
   statusCode: number;
-  headers: Dispatcher.ResponseData['headers'];
+  headers: IncomingHttpHeaders;
   body: Body;
 }
 
@@ -37,7 +42,7 @@ export interface CameraHttpClient {
   /** `timeoutMs` covers the headers, then each gap between chunks. Read or destroy the body. */
   openStream(request: CameraRequest): Promise<CameraResponse<Readable>>;
   /** Ends every connection and pending request. */
-  close(): Promise<void>;
+  close(): void;
 }
 
 function createSizeError(host: string, maxBytes: number): CameraError {
@@ -89,15 +94,42 @@ export function createCameraHttpClient(
   clock: Clock,
   credentials?: Credentials,
 ): CameraHttpClient {
-  const { host } = new URL(origin);
-  const pool = new Pool(origin, { keepAliveTimeout: KEEP_ALIVE_MS });
+  const url = new URL(origin);
+  const { host } = url;
+  const transport = url.protocol === 'https:' ? https : http;
+  const agent = new transport.Agent({
+    keepAlive: true,
+    timeout: KEEP_ALIVE_MS,
+    maxFreeSockets: MAX_IDLE_CONNECTIONS,
+  });
   const authenticator = credentials && createChallengeAuthenticator(credentials);
+  let isClosed = false;
 
-  function dispatchRequest({ method, path, headers, body }: CameraRequest, signal: AbortSignal) {
+  async function dispatchRequest(
+    request: CameraRequest,
+    signal: AbortSignal,
+  ): Promise<IncomingMessage> {
+    // A destroyed agent would open a new connection.
+    if (isClosed) throw new CameraError('unreachable', `The driver for ${host} is closed.`);
+    const { method, path, headers, body } = request;
+    const httpRequest = transport.request(url, { agent, method, path, headers, signal });
     const authorization = authenticator?.createAuthorization(method, path);
     // Some embedded servers match header names case-sensitively.
-    const allHeaders = { ...headers, Authorization: authorization };
-    return pool.request({ method, path, body, signal, headers: allHeaders });
+    if (authorization) httpRequest.setHeader('Authorization', authorization);
+    try {
+      return await new Promise((resolve, reject) => {
+        // With a string body, Node would encode the headers as UTF-8 instead of Latin-1.
+        httpRequest
+          .on('response', resolve)
+          .on('error', reject)
+          .end(body && Buffer.from(body));
+      });
+    } catch (error) {
+      // The camera had dropped the idle connection, by its own timeout or a restart.
+      const isStale = httpRequest.reusedSocket && isConnectionReset(error);
+      if (isStale && request.isIdempotent) return dispatchRequest(request, signal);
+      throw error;
+    }
   }
 
   async function dispatchWithChallenge(request: CameraRequest, signal: AbortSignal) {
@@ -105,7 +137,7 @@ export function createCameraHttpClient(
     if (response.statusCode !== 401) return response;
     if (!authenticator?.acceptChallenge(response.headers['www-authenticate'])) return response;
 
-    await response.body.dump();
+    await readBody(response, host, request.maxBytes);
     const retryResponse = await dispatchRequest(request, signal);
     // Otherwise the next request would send the refused login twice.
     if (retryResponse.statusCode === 401) authenticator.clearChallenge();
@@ -116,8 +148,9 @@ export function createCameraHttpClient(
     const deadline = { host, timeoutMs: request.timeoutMs, signal: request.signal };
     return runWithDeadline(clock, deadline, async (signal) => {
       try {
-        const { statusCode, headers, body } = await dispatchWithChallenge(request, signal);
-        return { statusCode, headers, body: await mapBody(body) };
+        const response = await dispatchWithChallenge(request, signal);
+        const { statusCode = 0, headers } = response;
+        return { statusCode, headers, body: await mapBody(response) };
       } catch (error) {
         throw toCameraError(error, host);
       }
@@ -128,6 +161,9 @@ export function createCameraHttpClient(
     sendRequest: (request) => runRequest(request, (body) => readBody(body, host, request.maxBytes)),
     openStream: (request) =>
       runRequest(request, async (body) => limitStream(body, host, request, clock)),
-    close: () => pool.destroy(),
+    close() {
+      isClosed = true;
+      agent.destroy();
+    },
   };
 }

@@ -10,8 +10,8 @@ interface Deadline {
 }
 
 /**
- * Runs `task`, and rejects as soon as `timeoutMs` passes or `signal` aborts, even if `task` has not
- * yet noticed: undici reports an abort only once its socket has connected.
+ * Runs `task`, and rejects as soon as `timeoutMs` passes or `signal` aborts, even if `task` is
+ * waiting for something that takes no signal.
  */
 export function runWithDeadline<T>(
   clock: Clock,

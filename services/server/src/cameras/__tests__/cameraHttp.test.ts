@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createManualClock } from '../../../../../test/support/manualClock';
 import { createCameraHttpClient } from '../cameraHttp';
@@ -74,9 +75,45 @@ describe('sendRequest', () => {
     const { server, client } = await startClient(() => undefined);
     const result = client.sendRequest(REQUEST).catch((error) => error);
     await once(server, 'request');
-    await client.close();
+    client.close();
 
     expect(await result).toMatchObject({ kind: 'unreachable' });
+  });
+
+  test('rejects a request made after the client has closed', async () => {
+    const { client } = await startClient((_request, response) => response.end());
+    client.close();
+
+    await expect(client.sendRequest(REQUEST)).rejects.toThrow('is closed');
+  });
+
+  test('retries an idempotent request whose idle connection the camera has dropped', async () => {
+    const { server, client } = await startClient((_request, response) => response.end());
+    await client.sendRequest(REQUEST);
+    server.closeAllConnections();
+    const response = await client.sendRequest({ ...REQUEST, isIdempotent: true });
+
+    expect(response.statusCode).toBe(200);
+  });
+
+  test('sends any other request once, even if its connection breaks', async () => {
+    const paths: unknown[] = [];
+    const { client } = await startClient(({ url }, response) => {
+      paths.push(url);
+      if (url === '/format') response.destroy();
+      else response.end();
+    });
+    await client.sendRequest({ ...REQUEST, path: '/status' });
+
+    await expect(client.sendRequest({ ...REQUEST, path: '/format' })).rejects.toThrow('closed');
+    expect(paths).toEqual(['/status', '/format']);
+  });
+
+  test('keeps two connections open after a burst of requests', async () => {
+    const { server, client } = await startClient((_request, response) => response.end());
+    await Promise.all(Array.from({ length: 8 }, () => client.sendRequest(REQUEST)));
+
+    await expect.poll(promisify(server.getConnections.bind(server))).toBe(2);
   });
 });
 

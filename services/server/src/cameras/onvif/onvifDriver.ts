@@ -79,7 +79,8 @@ export function createOnvifDriver(connection: CameraConnection, clock: Clock): C
 
     async close() {
       talk.close();
-      await Promise.all([onvifHttp.close(), webHttp.close()]);
+      onvifHttp.close();
+      webHttp.close();
     },
   };
 }

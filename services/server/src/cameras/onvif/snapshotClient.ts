@@ -30,6 +30,7 @@ async function downloadJpeg(http: CameraHttpClient, path: string, signal?: Abort
   const { statusCode, body } = await http.sendRequest({
     method: 'GET',
     path,
+    isIdempotent: true,
     signal,
     ...SNAPSHOT_LIMITS,
   });

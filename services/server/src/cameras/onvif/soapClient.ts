@@ -14,6 +14,7 @@ import { findElement, findText, type XmlElement } from './xml';
 import { getRequestPath } from './xmlValues';
 
 const DEVICE_NAMESPACE = 'http://www.onvif.org/ver10/device/wsdl';
+const IDEMPOTENT_OPERATION = /^(Get\w+|ContinuousMove|Stop|GotoPreset)$/;
 const DEFAULT_TIMEOUT_MS = 5000;
 /** Parsing XML blocks the event loop, so the size limits are tight. */
 const DEFAULT_MAX_BYTES = 128 * 1024;
@@ -92,6 +93,7 @@ export function createSoapClient(
       body: buildEnvelope(endpoint.namespace, operation, parameters, headers),
       timeoutMs: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
       maxBytes,
+      isIdempotent: IDEMPOTENT_OPERATION.test(operation),
       signal: options.signal,
     });
     return parseSoapResponse(response, operation, maxBytes);

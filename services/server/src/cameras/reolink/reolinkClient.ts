@@ -41,7 +41,7 @@ export async function hasReolinkApi(origin: string, clock: Clock): Promise<boole
   } catch (error) {
     return error instanceof CommandError;
   } finally {
-    await http.close();
+    http.close();
   }
 }
 
@@ -88,7 +88,7 @@ export function createReolinkClient(
     downloadFile,
     async close() {
       await session.logOut();
-      await http.close();
+      http.close();
     },
   };
 }
