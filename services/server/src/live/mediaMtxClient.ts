@@ -1,3 +1,4 @@
+import { idSchema } from '@tiltwatch/contracts';
 import { request, type Dispatcher } from 'undici';
 import * as z from 'zod';
 import { ApiError } from '../http/apiError';
@@ -25,7 +26,7 @@ export function getPathName(deviceId: string): string {
 /** Returns null for a path that Tiltwatch did not create. */
 export function getPathDeviceId(pathName: string): string | null {
   const deviceId = pathName.slice(PATH_PREFIX.length);
-  return pathName.startsWith(PATH_PREFIX) && z.uuid().safeParse(deviceId).success ? deviceId : null;
+  return pathName.startsWith(PATH_PREFIX) && idSchema.safeParse(deviceId).success ? deviceId : null;
 }
 
 /** A failed call throws `video_unavailable`. No error quotes a reply, which may hold a camera's login. */
