@@ -104,3 +104,25 @@ test('new photos appear in the open grid without a request for each', async ({
   await expect(getTiles(page)).toHaveCount(photoCount);
   expect(listRequestCount).toBeLessThan(photoCount / 2);
 });
+
+test('a photo that was opened offline loads when the connection returns', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const { path } = await server.addCamera({ users: [operator] });
+  await operator.api.post(`${path}/snapshot`);
+  await openMediaSegment(phone, operator, 'Photos');
+  await expect(getTiles(page)).toBeVisible();
+  await phone.setAirplaneMode(true);
+  const failedRequest = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/image'),
+  );
+  await getTiles(page).tap();
+  await failedRequest;
+
+  await phone.setAirplaneMode(false);
+  await expect(page.getByRole('img', { name: /^Snapshot, Gate/ })).toBeVisible();
+  await expect(page.getByText("Couldn't load this photo")).toBeHidden();
+});

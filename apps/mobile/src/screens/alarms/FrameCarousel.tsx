@@ -5,7 +5,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconButton, Pill } from '../../components/ui';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { getPlatform } from '../../platform';
 import { formatTime } from '../../utils/formatTime';
 import { FrameImage } from './FrameImage';
@@ -25,7 +24,6 @@ export function FrameCarousel({
   onFrameChange,
 }: FrameCarouselProps) {
   const { t } = useTranslation('alarms');
-  const isOffline = useIsOffline();
   const { Pager } = getPlatform();
   const currentFrame = frames[frameIndex];
   const formatPosition = (index: number) =>
@@ -48,8 +46,7 @@ export function FrameCarousel({
         <Pager pageIndex={frameIndex} onPageChange={onFrameChange} style={styles.fill}>
           {frames.map(({ photoId, url }, index) => (
             <View key={photoId} collapsable={false} style={styles.page}>
-              {/* The key reloads a failed image when the connection returns. */}
-              <FrameImage key={String(isOffline)} url={url} alt={formatPosition(index)} />
+              <FrameImage url={url} alt={formatPosition(index)} />
             </View>
           ))}
         </Pager>
