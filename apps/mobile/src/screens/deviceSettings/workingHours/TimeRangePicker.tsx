@@ -6,14 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Toggle } from '../../../components/ui';
 import { getPlatform } from '../../../platform';
+import { convertTimeToDate } from './timeOfDay';
 import { isAllDay, type TimeRange } from './weeklyRanges';
 
 export const DEFAULT_TIMES: TimeRange = { start: '18:00', end: '07:00' };
-
-/** Uses a fixed date with no daylight saving change, so that every time of day exists. */
-function convertTimeToDate(time: string): Date {
-  return new Date(`2001-01-10T${time === DAY_END ? DAY_START : time}:00`);
-}
 
 function LabeledLine({ label, children }: { label: string; children: ReactNode }) {
   return (
