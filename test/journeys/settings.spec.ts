@@ -76,6 +76,27 @@ test('typed text is kept until the user discards it', async ({ server, manager, 
   });
 });
 
+test('an edit that is undone during its save remains as an unsaved edit', async ({
+  server,
+  manager,
+  phone,
+  page,
+}) => {
+  const { path } = await server.addCamera({ name: 'Gate', users: [manager] });
+  await phone.launchSignedIn(manager);
+  await openDeviceSettings(phone, 'Gate');
+  await page.route(`**${path}`, async (route) => {
+    await page.getByLabel('Name').fill('Gate');
+    await route.continue();
+  });
+
+  await page.getByLabel('Name').fill('North gate');
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await expect(page.getByText('Settings saved.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
+  await expect(page.getByLabel('Name')).toHaveValue('Gate');
+});
+
 test('deleting a device closes its screens, even with unsaved edits', async ({
   server,
   manager,

@@ -75,7 +75,11 @@ export function useSettingsForm(device: Device, settings: DeviceSettings | undef
     isSaving: save.isPending,
     saveError: save.error,
     editValues(newEdits: FormEdits): void {
-      setEdits((currentEdits) => omitUnchangedEdits({ ...currentEdits, ...newEdits }, savedValues));
+      setEdits((currentEdits) => {
+        const allEdits = { ...currentEdits, ...newEdits };
+        // During a save, `savedValues` is about to change, so an edit that equals it still counts.
+        return save.isPending ? allEdits : omitUnchangedEdits(allEdits, savedValues);
+      });
       if (save.isError) save.reset();
     },
     discardEdits(): void {
