@@ -1,3 +1,4 @@
 export { BatteryIndicator } from './BatteryIndicator';
 export { ConnectionStatus } from './ConnectionStatus';
+export { DevicePicker } from './DevicePicker';
 export { SignalIndicator } from './SignalIndicator';

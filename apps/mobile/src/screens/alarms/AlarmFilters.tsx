@@ -1,10 +1,9 @@
 import { alarmTypeSchema, type AlarmType } from '@tiltwatch/contracts';
 import { spacing } from '@tiltwatch/design-tokens';
-import Cctv from 'lucide-react-native/icons/cctv';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, OptionSheet, SegmentedControl, type Option } from '../../components/ui';
+import { DevicePicker } from '../../components/device';
+import { SegmentedControl, type Option } from '../../components/ui';
 import { useDeviceListQuery } from '../../hooks/useDevices';
 import type { AlarmFilter } from '../../services/alarms/alarmPages';
 
@@ -17,17 +16,15 @@ interface AlarmFiltersProps {
 
 export function AlarmFilters({ filter, onChange }: AlarmFiltersProps) {
   const { t } = useTranslation('alarms');
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const devices = useDeviceListQuery().data?.items ?? [];
-  const deviceLabel =
-    devices.find(({ id }) => id === filter.deviceId)?.name ?? t('filters.allDevices');
 
   const typeOptions: Option<AlarmType | null>[] = [
     { value: null, label: t('filters.allTypes') },
     ...alarmTypeSchema.options.map((type) => ({ value: type, label: t(`types.${type}`) })),
   ];
+  const allDevicesOption = { value: null, label: t('filters.allDevices') };
   const deviceOptions: Option<string | null>[] = [
-    { value: null, label: t('filters.allDevices') },
+    allDevicesOption,
     ...devices.map(({ id, name }) => ({ value: id, label: name })),
   ];
 
@@ -42,23 +39,15 @@ export function AlarmFilters({ filter, onChange }: AlarmFiltersProps) {
         />
       </View>
       {devices.length > 1 && (
-        <Chip
-          role="button"
-          icon={Cctv}
-          label={deviceLabel}
-          aria-label={t('filters.deviceLabel', { value: deviceLabel })}
-          selected={filter.deviceId !== undefined}
-          onPress={() => setIsPickerOpen(true)}
+        <DevicePicker
+          options={deviceOptions}
+          selectedOption={
+            deviceOptions.find(({ value }) => value === filter.deviceId) ?? allDevicesOption
+          }
+          highlighted={filter.deviceId !== undefined}
+          onSelect={(deviceId) => onChange({ ...filter, deviceId: deviceId ?? undefined })}
         />
       )}
-      <OptionSheet
-        visible={isPickerOpen}
-        title={t('filters.device')}
-        options={deviceOptions}
-        value={filter.deviceId ?? null}
-        onSelect={(deviceId) => onChange({ ...filter, deviceId: deviceId ?? undefined })}
-        onClose={() => setIsPickerOpen(false)}
-      />
     </View>
   );
 }

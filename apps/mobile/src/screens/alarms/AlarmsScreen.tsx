@@ -51,7 +51,6 @@ export function AlarmsScreen() {
         renderItem={({ item }) => <AlarmRow alarm={item} time={formatDateTime(item.occurredAt)} />}
         contentContainerStyle={contentStyle}
         refreshControl={refreshControl}
-        // The device picker's search field is inside this list in the React tree.
         keyboardShouldPersistTaps="handled"
         onEndReached={list.loadNextPage}
         ListHeaderComponent={

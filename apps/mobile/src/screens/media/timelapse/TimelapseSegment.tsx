@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { endpoints, hasCapability } from '@tiltwatch/contracts';
 import { radius, spacing } from '@tiltwatch/design-tokens';
-import Cctv from 'lucide-react-native/icons/cctv';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { DevicePicker } from '../../../components/device';
 import {
   ListBanners,
   ListPlaceholder,
@@ -14,9 +14,7 @@ import {
   usePullToRefresh,
 } from '../../../components/listState';
 import {
-  Chip,
   EmptyCard,
-  OptionSheet,
   Skeleton,
   SkeletonGroup,
   useContentStyle,
@@ -61,6 +59,7 @@ export function TimelapseSegment({ daySelection }: TimelapseSegmentProps) {
   return (
     <ScrollView
       tabIndex={0}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentStyle({ hasTabBar: true, fullWidth: true })}
       refreshControl={usePullToRefresh(state.refetch)}
     >
@@ -96,37 +95,6 @@ export function TimelapseSegment({ daySelection }: TimelapseSegmentProps) {
         }}
       />
     </ScrollView>
-  );
-}
-
-interface DevicePickerProps {
-  options: Option<string>[];
-  selectedOption: Option<string>;
-  onSelect: (deviceId: string) => void;
-}
-
-function DevicePicker({ options, selectedOption, onSelect }: DevicePickerProps) {
-  const { t } = useTranslation('media');
-  const [isOpen, setIsOpen] = useState(false);
-
-  return (
-    <>
-      <Chip
-        role="button"
-        icon={Cctv}
-        label={selectedOption.label}
-        aria-label={t('timelapse.deviceLabel', { deviceName: selectedOption.label })}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet
-        visible={isOpen}
-        title={t('timelapse.device')}
-        options={options}
-        value={selectedOption.value}
-        onSelect={onSelect}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
   );
 }
 
