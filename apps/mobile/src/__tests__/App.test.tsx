@@ -1,6 +1,7 @@
 /** @jest-environment node */
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { RefreshControl, View } from 'react-native';
+import { act, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import {
   createDeviceFixture,
   IN_MEMORY_PASSWORD,
@@ -8,7 +9,7 @@ import {
 } from '../../../../test/support/inMemoryServer';
 import { App } from '../App';
 import { installPlatform } from '../platform';
-import { signIn, signOut } from '../services/session';
+import { sessionStore, signIn, signOut } from '../services/session';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 
@@ -62,8 +63,10 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await signOut();
-  await waitFor(() => expect(server.countRequests('/auth/logout')).toBe(1), WAIT_OPTIONS);
+  if (sessionStore.getState().session) {
+    await signOut();
+    await waitFor(() => expect(server.countRequests('/auth/logout')).toBe(1), WAIT_OPTIONS);
+  }
   await server.close();
 });
 
@@ -79,6 +82,31 @@ test.each([
 
   expect(await findText(expectedText)).toBeOnTheScreen();
   expect(listStringsOutsideText()).toEqual([]);
+});
+
+test('no scroll view takes the tap on a search result to dismiss the keyboard', async () => {
+  const devices = Array.from({ length: 9 }, (_, index) =>
+    createDeviceFixture({ name: `Camera ${index}`, capabilities: ['timelapse'] }),
+  );
+  server.devicesByUsername.set('alice', devices);
+  await renderSignedInApp();
+  await pressText('Media');
+  await pressText('Time-lapse');
+  await userEvent.press(await screen.findByLabelText('Device: Camera 0', {}, WAIT_OPTIONS));
+
+  const ancestors = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .filter((scrollView) => within(scrollView).queryByLabelText('Search'));
+  expect(ancestors.map(({ props }) => props.keyboardShouldPersistTaps)).toEqual(['handled']);
+});
+
+test('a launch with no session clears the images that a background sign-out left', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  installPlatform(createAdapters());
+  render(<App />);
+  await screen.findByLabelText('Username', {}, WAIT_OPTIONS);
+
+  expect(clearDiskCache).toHaveBeenCalled();
 });
 
 test('a render error shows the crash screen, which leads back to Devices', async () => {

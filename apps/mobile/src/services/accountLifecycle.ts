@@ -4,7 +4,6 @@ import { runInBackground } from './appLog';
 import { startConnectivityMonitor, subscribeToReconnect } from './connectivity';
 import { startDeviceSync } from './deviceList';
 import { startEventFeed, subscribeToFeed } from './eventFeed';
-import { clearImageCache } from './imageCache';
 import { restoreOfflineCache, startOfflineCache } from './offlineCache';
 import { queryClient, refetchAfterGap } from './queryCache';
 import { restoreSession, sessionStore, updatePermissions, type Session } from './session';
@@ -36,7 +35,6 @@ function closeAccount(): void {
   for (const stopService of stopFunctions.reverse()) stopService();
   stopFunctions = [];
   queryClient.clear();
-  clearImageCache();
 }
 
 /**

@@ -1,9 +1,11 @@
 import { spacing } from '@tiltwatch/design-tokens';
 import LogOut from 'lucide-react-native/icons/log-out';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, Banner, BrandMark, Screen } from '../../components/ui';
+import { clearImageCache } from '../../services/imageCache';
 import { sessionStore } from '../../services/session';
 import { useLayout } from '../../theme/useLayout';
 import { SignInForm } from './SignInForm';
@@ -15,6 +17,9 @@ export function SignInScreen() {
   const { t } = useTranslation(['signIn', 'common']);
   const { isCompactHeight } = useLayout();
   const wasEndedByServer = useStore(sessionStore, (state) => state.wasEndedByServer);
+
+  // Not done at sign-out: on Android, expo-image clears nothing while the app has no activity.
+  useEffect(clearImageCache, []);
 
   return (
     <Screen scrollable fullWidth>
