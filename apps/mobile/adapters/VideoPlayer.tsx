@@ -75,6 +75,8 @@ export function VideoPlayer({
       disableAudioSessionManagement
       // Losing audio focus would pause the video.
       disableFocus
+      // iOS is inactive under a permission dialog or Control Centre, where a pause would be a stall.
+      playWhenInactive
       onLoad={({ duration }) => onLoad?.(duration)}
       onProgress={handleProgress}
       onEnd={onEnd}
