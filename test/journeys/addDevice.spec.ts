@@ -79,6 +79,16 @@ test('a denied camera links to Settings, and the scanner resumes on return', asy
   await expectAccessible(page);
 });
 
+test('a camera that fails to start offers Retry', async ({ phone, page }) => {
+  await phone.updateState({ cameraFails: true });
+  await getButton(page, 'Start scanning').tap();
+  await expect(page.getByText("The camera didn't start")).toBeVisible();
+
+  await phone.updateState({ cameraFails: false });
+  await getButton(page, 'Retry').tap();
+  await expect(page.getByRole('switch', { name: 'Torch' })).toBeVisible();
+});
+
 test('each rejected QR code shows its reason, and is looked up at most once', async ({
   server,
   operator,

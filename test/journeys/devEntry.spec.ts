@@ -5,7 +5,7 @@ import { collectPageFaults } from './support/pageFaults';
 test.describe.configure({ timeout: 240_000 });
 
 test('npm run dev takes a newcomer from no database to steering', async ({ devEntry, page }) => {
-  const faults = collectPageFaults(page, new Set([new URL(devEntry.printedUrl).host]));
+  const faults = collectPageFaults(page, devEntry.printedUrl);
   const app = page.frameLocator('iframe');
 
   await test.step('a test login works, with the server address already filled in', async () => {

@@ -150,6 +150,18 @@ test('Account shows a denied permission until it is granted in Settings', async 
   await expect(page.getByText('Notifications are blocked')).toBeHidden();
 });
 
+test('without a background service, Account says that alarms need the app open', async ({
+  operator,
+  phone,
+  page,
+}) => {
+  await phone.updateState({ hasBackgroundService: false });
+  await phone.launchSignedIn(operator);
+  await phone.openTab('Account');
+
+  await expect(page.getByText('alarms notify only while Tiltwatch is open')).toBeVisible();
+});
+
 test('being signed out in the background replaces the alarm notifications with a warning', async ({
   server,
   gate,

@@ -1,5 +1,6 @@
 import { updateUser } from '@tiltwatch/server/auth/userQueries';
 import { expect, expectAccessible, submitSignInForm, test } from './support';
+import { NO_DEVICES_TEXT, readStorage } from './support/deviceList';
 
 test('Sign-in names each mistake, and keeps what was typed', async ({ operator, phone, page }) => {
   await phone.launchApp();
@@ -66,14 +67,13 @@ test('the next account sees nothing of the one that signed out', async ({
 }) => {
   await server.addCamera({ name: 'Vault', users: [manager] });
   await phone.launchSignedIn(manager);
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(readStorage).toContain('Vault');
+  await expect.poll(() => readStorage(page)).toContain('Vault');
 
   await phone.openTab('Account');
   await page.getByRole('button', { name: 'Sign out' }).tap();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
   await submitSignInForm(page, operator);
 
-  await expect(page.getByText('No devices on your account.')).toBeVisible();
-  expect(await readStorage()).not.toMatch(new RegExp(`Vault|${manager.userId}`));
+  await expect(page.getByText(NO_DEVICES_TEXT)).toBeVisible();
+  expect(await readStorage(page)).not.toMatch(new RegExp(`Vault|${manager.userId}`));
 });

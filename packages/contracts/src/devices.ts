@@ -9,7 +9,7 @@ import {
   timestampSchema,
 } from './primitives';
 
-export const BATTERY_LOW_PCT = 20;
+const BATTERY_LOW_PCT = 20;
 
 export const sdStatusSchema = z.enum(['none', 'ok', 'formatting', 'error']);
 export type SdStatus = z.infer<typeof sdStatusSchema>;

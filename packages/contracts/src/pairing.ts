@@ -1,4 +1,4 @@
-export const PAIRING_URI_PREFIX = 'tiltwatch://pair/';
+const PAIRING_URI_PREFIX = 'tiltwatch://pair/';
 export const PAIRING_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const PAIRING_CODE_LENGTH = 16;
 

@@ -11,7 +11,7 @@ export const workingRangeSchema = z.object({
 });
 export type WorkingRange = z.infer<typeof workingRangeSchema>;
 
-export interface WorkingHoursViolation {
+interface WorkingHoursViolation {
   rule: 'end_not_after_start' | 'overlap';
   rangeIndex: number;
 }

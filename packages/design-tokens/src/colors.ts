@@ -5,7 +5,7 @@ export const colors = {
 
   surface: '#FFFFFF',
   card: 'rgba(255, 255, 255, 0.88)',
-  /** Segmented controls, steppers and read-only fields. */
+  /** Segmented controls and read-only fields. */
   surfaceMuted: '#EAF0F7',
   hairline: '#DDE8F4',
   /** The unfilled part of a slider or progress bar. */

@@ -19,7 +19,6 @@ export class Phone {
   /** The server address for the sign-in form. Its path prefix catches any URL that drops it. */
   readonly serverUrl: string;
   readonly faults: string[];
-  private readonly allowedHosts = new Set<string>();
   private viewportName = DEFAULT_VIEWPORT;
 
   constructor(
@@ -30,13 +29,7 @@ export class Phone {
   ) {
     this.touch = new Touchscreen(page, cdp);
     this.serverUrl = preview.url + API_PATH_PREFIX;
-    this.allowHost(preview.url);
-    this.faults = collectPageFaults(page, this.allowedHosts);
-  }
-
-  /** Lets the app reach another loopback server that the test has started. */
-  allowHost(url: string): void {
-    this.allowedHosts.add(new URL(url).host);
+    this.faults = collectPageFaults(page, preview.url);
   }
 
   getState(): Promise<PhoneState> {
@@ -97,9 +90,9 @@ export class Phone {
     await this.updateState({ airplaneMode });
   }
 
-  /** Holds an image in front of the QR scanner. Null takes it away. */
-  async showToCamera(image: Buffer | null, mediaType = 'image/png'): Promise<void> {
-    const cameraImageUrl = image && `data:${mediaType};base64,${image.toString('base64')}`;
+  /** Makes `png` the picture that the QR scanner sees. */
+  async showToCamera(png: Buffer): Promise<void> {
+    const cameraImageUrl = `data:image/png;base64,${png.toString('base64')}`;
     await this.updateState({ cameraImageUrl });
   }
 

@@ -5,7 +5,7 @@ export interface Point {
   y: number;
 }
 /** A locator stands for its centre. */
-export type TouchTarget = Locator | Point;
+type TouchTarget = Locator | Point;
 
 export interface Finger {
   /** Slides by `offset` pixels from the finger's current position. */

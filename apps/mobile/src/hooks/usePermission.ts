@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { getPlatform, type PermissionName, type PermissionStatus } from '../platform';
 import { runInBackground } from '../services/appLog';
 
-export interface Permission {
+interface Permission {
   /** Null until the first check has finished. */
   status: PermissionStatus | null;
   requestPermission: () => void;

@@ -22,7 +22,7 @@ export type * from './push';
 export type * from './video';
 export type * from './views';
 
-/** Everything that the app needs from native-only libraries. The entry point hands it in. */
+/** Everything that the app needs from native-only libraries. The entry point injects it. */
 export interface PlatformAdapters {
   tokenStorage: TokenStorage;
   permissions: Permissions;

@@ -14,7 +14,7 @@ export interface VideoPlayerProps {
   paused?: boolean;
   style?: StyleProp<ViewStyle>;
   onLoad?(durationSec: number): void;
-  /** Called about four times a second. The position stands still during a stall. */
+  /** Called about four times a second. The position is constant during a stall. */
   onProgress(positionSec: number): void;
   onEnd?(): void;
   onError(): void;

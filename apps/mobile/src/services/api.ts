@@ -5,7 +5,7 @@ import { sendRequest, type RequestInput } from './httpTransport';
 import { hasErrorCode, hasErrorStatus, RequestError } from './requestError';
 import { createAccountGuard, refreshSession, requireSession, sessionStore } from './session';
 
-/** A stop is worth trying even when the app believes that it is offline. */
+/** A stop is sent even while offline, because the server may be reachable again. */
 function isBlockedOffline(endpoint: Endpoint): boolean {
   return (
     connectivityStore.getState().isOffline &&

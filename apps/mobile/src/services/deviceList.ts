@@ -12,7 +12,7 @@ import type { Session } from './session';
 // Removing many devices sends one event for each, and a purge refetches every open list.
 const PURGE_DELAY_MS = 100;
 
-// The feed keeps the list current, so a screen that mounts need not ask again.
+// The feed keeps the list current, so a screen that mounts does not refetch it.
 export const deviceListOptions = {
   ...getQueryOptions(endpoints.listDevices, {}),
   refetchOnMount: false,

@@ -15,7 +15,7 @@ import { subscribeToReconnect } from './connectivity';
 const SILENCE_TIMEOUT_MS = FEED_HEARTBEAT_INTERVAL_MS * 2.5;
 const INITIAL_RETRY_MS = 250;
 const MAX_RETRY_MS = 10_000;
-// A brief break, such as a token refresh, shows no banner.
+// A brief disconnection, such as a token refresh, shows no banner.
 const FAILURES_UNTIL_DOWN = 3;
 
 export const feedStore = createStore(() => ({ isDown: false }));

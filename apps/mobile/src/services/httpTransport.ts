@@ -28,7 +28,7 @@ export interface RequestOptions {
   timeoutMs?: number;
 }
 
-export interface RequestTarget {
+interface RequestTarget {
   serverUrl: string;
   vmsToken?: string;
 }

@@ -18,7 +18,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-export type PagedEndpoint = Endpoint & { query: z.ZodObject; response: z.ZodType<Page<unknown>> };
+type PagedEndpoint = Endpoint & { query: z.ZodObject; response: z.ZodType<Page<unknown>> };
 
 /** A query key is `[path, {params, query}]`, so `[endpoint.path]` matches all queries of an endpoint. */
 export function getQueryOptions<E extends Endpoint>(endpoint: E, input: RequestInput<E>) {
@@ -55,7 +55,7 @@ export function updateQueryData<Data>(
     if (data !== undefined) query.setData(update(data), { updatedAt: dataUpdatedAt, manual: true });
   };
   applyUpdate();
-  // A reply that is on its way may be older than the event.
+  // An in-flight reply may be older than the event.
   if (query.state.fetchStatus === 'fetching') query.promise?.then(applyUpdate, () => undefined);
 }
 

@@ -16,7 +16,7 @@ export type { Session };
 interface SessionState {
   isRestored: boolean;
   session: Session | null;
-  /** Rises at each sign-in and sign-out, so that a late reply can be told from a current one. */
+  /** Incremented at each sign-in and sign-out, so that a reply to an earlier account is detected. */
   generation: number;
   rememberedServerUrl: string;
   /** The server ended the last session: the user did not ask to sign out. */
@@ -54,7 +54,7 @@ export function requireSession(): Session {
   return session;
 }
 
-/** Returns a function that throws `cancelled` once the present account has signed out. */
+/** Returns a function that throws `cancelled` once the current account has signed out. */
 export function createAccountGuard(): () => void {
   const { generation } = sessionStore.getState();
   return () => {
@@ -93,7 +93,7 @@ async function replaceToken(session: Session): Promise<void> {
     const vmsSession = await sendRequest(session, endpoints.refreshSession, {}).finally(
       checkAccount,
     );
-    // The old token is void once the new one is used, so the new one is stored first.
+    // The old token is revoked once the new one is used, so the new one is stored first.
     await writeSession({ ...session, ...vmsSession }).finally(checkAccount);
     sessionStore.setState({ session: { ...session, ...vmsSession } });
   } catch (error) {
@@ -102,7 +102,7 @@ async function replaceToken(session: Session): Promise<void> {
   }
 }
 
-/** Every call that met `rejectedToken` shares one refresh. Only a refusal signs the user out. */
+/** All calls that sent `rejectedToken` share one refresh. Only a 401 or 403 signs the user out. */
 export async function refreshSession(rejectedToken: string): Promise<void> {
   const session = requireSession();
   if (session.vmsToken !== rejectedToken) return;

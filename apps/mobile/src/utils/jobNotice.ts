@@ -26,7 +26,7 @@ export function getJobResult(jobs: DeviceJobs, kind: JobKind): JobResultNotice |
   return { kind, state: job.state, message, finishedAt: job.finishedAt };
 }
 
-/** Chooses the one job worth a banner: the running one, or else the latest recent result. */
+/** Returns the job to show in the banner: the running one, or else the latest recent result. */
 export function findJobNotice(
   jobs: DeviceJobs,
   device: Pick<Device, 'online' | 'lastSeenAt'>,
@@ -40,7 +40,7 @@ export function findJobNotice(
   );
   if (!result) return null;
 
-  // This result stays for as long as it is true, and no longer.
+  // This result has no time limit: it is shown until the device is seen again.
   if (result.message === DEVICE_LOST_MESSAGE)
     return !device.online && device.lastSeenAt <= result.finishedAt ? result : null;
   return nowMs - Date.parse(result.finishedAt) < RESULT_LIFETIME_MS ? result : null;

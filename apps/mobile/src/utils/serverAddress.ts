@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-export type AddressProblem = 'empty' | 'malformed' | 'hasLogin' | 'insecure';
-export type ParsedAddress =
+type AddressProblem = 'empty' | 'malformed' | 'hasLogin' | 'insecure';
+type ParsedAddress =
   { serverUrl: string; problem?: never } | { serverUrl?: never; problem: AddressProblem };
 
 // React Native's URL class does not normalise, so the address is parsed here.

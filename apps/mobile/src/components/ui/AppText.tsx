@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Surface } from './surface';
 
-export type TextTone = 'default' | 'secondary' | 'primary' | 'good' | 'warning' | 'danger';
+type TextTone = 'default' | 'secondary' | 'primary' | 'good' | 'warning' | 'danger';
 
 export const TEXT_COLORS: Record<Surface, Record<TextTone, string>> = {
   light: {

@@ -9,11 +9,10 @@ import { Touchable } from './Touchable';
 interface ChipProps extends AccessibilityProps {
   label: string;
   onPress: () => void;
-  /** A `button` opens a picker and shows a chevron. The other roles report `selected` as checked. */
-  role?: 'button' | 'radio' | 'checkbox';
+  /** A `button` opens a picker and shows a chevron. A `checkbox` reports `selected` as checked. */
+  role?: 'button' | 'checkbox';
   icon?: LucideIcon;
   selected?: boolean;
-  disabled?: boolean;
 }
 
 export function Chip({

@@ -23,7 +23,6 @@ export interface RowProps extends AccessibilityProps {
   /** Controls with their own touch targets, outside that of the row. */
   actions?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
   disabled?: boolean;
 }
 
@@ -37,7 +36,6 @@ export function Row({
   trailing,
   actions,
   onPress,
-  onLongPress,
   disabled,
   ...accessibilityProps
 }: RowProps) {
@@ -73,7 +71,6 @@ export function Row({
         <Touchable
           {...accessibilityProps}
           onPress={onPress}
-          onLongPress={onLongPress}
           disabled={disabled}
           style={contentStyle}
         >

@@ -1,2 +1,2 @@
-/** What a component is drawn on: the light ground, or video and the dark stage. */
+/** What a component is drawn on: the light background, or video and the dark stage. */
 export type Surface = 'light' | 'dark';

@@ -4,7 +4,7 @@ import { Banner } from '../../components/ui';
 import { usePermission } from '../../hooks/usePermission';
 
 export function NotificationPermissionBanner() {
-  const { t } = useTranslation('notifications');
+  const { t } = useTranslation(['notifications', 'common']);
   const { status, requestPermission, openSettings } = usePermission('notifications');
   if (status === null || status === 'granted') return null;
   const canRequest = status === 'undetermined';
@@ -18,7 +18,7 @@ export function NotificationPermissionBanner() {
       action={
         canRequest
           ? { label: t('permission.allow'), onPress: requestPermission }
-          : { label: t('permission.openSettings'), onPress: openSettings }
+          : { label: t('common:openSettings'), onPress: openSettings }
       }
     />
   );

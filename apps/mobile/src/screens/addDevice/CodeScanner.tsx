@@ -15,7 +15,7 @@ interface CodeScannerProps {
 
 /** The viewfinder, or the reason why the camera is not running. */
 export function CodeScanner({ isChecking, onScan, onTypeCode }: CodeScannerProps) {
-  const { t } = useTranslation(['addDevice', 'ui']);
+  const { t } = useTranslation(['addDevice', 'common', 'ui']);
   const { status, requestPermission, openSettings } = usePermission('camera');
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -36,7 +36,7 @@ export function CodeScanner({ isChecking, onScan, onTypeCode }: CodeScannerProps
 
   const problem = status === 'granted' ? 'failed' : status;
   const actionsByProblem = {
-    denied: { label: t('camera.openSettings'), onPress: openSettings },
+    denied: { label: t('common:openSettings'), onPress: openSettings },
     failed: { label: t('ui:retry'), onPress: () => setHasFailed(false) },
     unavailable: undefined,
   };

@@ -75,7 +75,7 @@ describe('an expired token', () => {
     server.expireTokens();
   });
 
-  test('that six calls meet together causes one refresh and six retries', async () => {
+  test('in six concurrent calls causes one refresh and six retries', async () => {
     await Promise.all(Array.from({ length: 6 }, listDevices));
     expect(server.countRequests('/auth/refresh')).toBe(1);
     expect(server.countRequests('/devices')).toBe(12);
@@ -95,7 +95,7 @@ describe('an expired token', () => {
   );
 
   test.each(['drop', 500])(
-    'whose refresh meets the fault %s leaves the user signed in and offline',
+    'whose refresh fails with %s leaves the user signed in and offline',
     async (fault) => {
       server.faults.set('/auth/refresh', fault).set('/health', fault);
       await expect(listDevices()).rejects.toThrow();

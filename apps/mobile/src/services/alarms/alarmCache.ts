@@ -1,8 +1,8 @@
 import { endpoints, LIMITS, MAX_UNREAD_ALARM_COUNT, type Alarm } from '@tiltwatch/contracts';
 import { subscribeToFeed } from '../eventFeed';
+import { listPagedItems } from '../pagedData';
 import { getPagedQueryOptions, getQueryOptions, queryClient, updateQueryData } from '../queryCache';
 import {
-  flattenAlarmPages,
   matchesFilter,
   patchAlarm,
   prependAlarm,
@@ -25,7 +25,7 @@ export const getAlarmOptions = (alarmId: string) =>
 export function findListedAlarm(alarmId: string): Alarm | undefined {
   return queryClient
     .getQueriesData<AlarmPages>(ALL_ALARM_LISTS)
-    .flatMap(([, data]) => flattenAlarmPages(data))
+    .flatMap(([, data]) => listPagedItems(data))
     .find(({ id }) => id === alarmId);
 }
 

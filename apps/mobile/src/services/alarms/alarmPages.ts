@@ -1,5 +1,6 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import type { Alarm, AlarmType, Page } from '@tiltwatch/contracts';
+import { listPagedItems, mapPagedItems } from '../pagedData';
 
 export type AlarmPages = InfiniteData<Page<Alarm>, string | null>;
 
@@ -12,27 +13,19 @@ export function matchesFilter(alarm: Alarm, { deviceId, type }: AlarmFilter): bo
   return (!deviceId || deviceId === alarm.deviceId) && (!type || type === alarm.type);
 }
 
-export function flattenAlarmPages(data: AlarmPages | undefined): Alarm[] {
-  return data?.pages.flatMap((page) => page.items) ?? [];
-}
-
 /** Puts `alarm` first, unless a page already holds it. */
 export function prependAlarm(data: AlarmPages, alarm: Alarm): AlarmPages {
   const [firstPage, ...otherPages] = data.pages;
-  if (!firstPage || flattenAlarmPages(data).some(({ id }) => id === alarm.id)) return data;
+  if (!firstPage || listPagedItems(data).some(({ id }) => id === alarm.id)) return data;
   return { ...data, pages: [{ ...firstPage, items: [alarm, ...firstPage.items] }, ...otherPages] };
 }
 
-function mapPageItems(data: AlarmPages, mapItems: (items: Alarm[]) => Alarm[]): AlarmPages {
-  return { ...data, pages: data.pages.map((page) => ({ ...page, items: mapItems(page.items) })) };
-}
-
 export function patchAlarm(data: AlarmPages, alarmId: string, change: Partial<Alarm>): AlarmPages {
-  return mapPageItems(data, (items) =>
+  return mapPagedItems(data, (items) =>
     items.map((alarm) => (alarm.id === alarmId ? { ...alarm, ...change } : alarm)),
   );
 }
 
 export function removeAlarm(data: AlarmPages, alarmId: string): AlarmPages {
-  return mapPageItems(data, (items) => items.filter(({ id }) => id !== alarmId));
+  return mapPagedItems(data, (items) => items.filter(({ id }) => id !== alarmId));
 }

@@ -1,8 +1,8 @@
-import { i18n } from '../../i18n';
 import { getPlatform } from '../../platform';
 import { runInBackground } from '../appLog';
 import { subscribeToFeed } from '../eventFeed';
 import { areNotificationsEnabled, preferenceStore } from './notificationPreferences';
+import { getWarningText } from './warningText';
 
 const WATCHDOG_TIMEOUT_MS = 120_000;
 
@@ -12,10 +12,7 @@ function cancelWarning(): void {
 
 function rescheduleWarning(): void {
   if (!areNotificationsEnabled()) return cancelWarning();
-  const text = {
-    ...i18n.t('notifications:warning.noHeartbeat', { returnObjects: true }),
-    channelName: i18n.t('notifications:warning.channelName'),
-  };
+  const text = getWarningText('noHeartbeat');
   const { notifier } = getPlatform();
   runInBackground('Scheduling the warning', notifier.scheduleWarning(text, WATCHDOG_TIMEOUT_MS));
 }

@@ -1,10 +1,10 @@
 import { AppState } from 'react-native';
-import { i18n } from '../../i18n';
 import { getPlatform } from '../../platform';
 import { runInBackground } from '../appLog';
 import { feedStore, subscribeToFeed } from '../eventFeed';
 import { sessionStore } from '../session';
 import { areNotificationsEnabled } from './notificationPreferences';
+import { getWarningText } from './warningText';
 
 // Longer than a handover between Wi-Fi and mobile data, or a server restart.
 const FEED_DOWN_WARNING_DELAY_MS = 30_000;
@@ -12,12 +12,7 @@ const FEED_DOWN_WARNING_DELAY_MS = 30_000;
 function showWarningIfInBackground(reason: 'feedDown' | 'signedOut'): void {
   // In the foreground, the connection banner or Sign-in already says it.
   if (AppState.currentState === 'active' || !areNotificationsEnabled()) return;
-  const text = {
-    title: i18n.t(`notifications:warning.${reason}.title`),
-    body: i18n.t(`notifications:warning.${reason}.body`),
-    channelName: i18n.t('notifications:warning.channelName'),
-  };
-  runInBackground('Showing a warning', getPlatform().notifier.showWarning(text));
+  runInBackground('Showing a warning', getPlatform().notifier.showWarning(getWarningText(reason)));
 }
 
 function clearWarning(): void {

@@ -5,7 +5,7 @@ import { callApi, resolveUrl } from '../api';
 const PREFETCH_TIMEOUT_MS = 3000;
 const CLOSE_TIMEOUT_MS = 5000;
 
-export interface StreamRequest {
+interface StreamRequest {
   /** Resolves to the sources, best first, with absolute URLs. */
   sources: Promise<Stream['sources']>;
   /** Ends the stream on the server, also if it has not opened yet. */

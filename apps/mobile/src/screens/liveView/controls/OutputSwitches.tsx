@@ -4,16 +4,15 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Siren from 'lucide-react-native/icons/siren';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, showToast } from '../../../components/ui';
+import { ConfirmSheet } from '../../../components/ui';
 import { describeError } from '../../../services/requestError';
+import { showCommandError } from '../showCommandError';
 import { ControlButton, type ControlAppearance } from './ControlButton';
 import { useOutputs } from './useOutputs';
 
 interface OutputSwitchesProps extends ControlAppearance {
   device: Device;
 }
-
-const TOAST_ON_ERROR = { onError: (error: unknown) => showToast(describeError(error), 'danger') };
 
 /** The siren and white light. Each shows the state that the device reports, never the tap. */
 export function OutputSwitches({ device, ...appearance }: OutputSwitchesProps) {
@@ -22,7 +21,7 @@ export function OutputSwitches({ device, ...appearance }: OutputSwitchesProps) {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function toggleSiren() {
-    if (isSirenOn) return sirenSwitch.mutate(false, TOAST_ON_ERROR);
+    if (isSirenOn) return sirenSwitch.mutate(false, { onError: showCommandError });
     sirenSwitch.reset();
     setIsConfirming(true);
   }
@@ -50,7 +49,7 @@ export function OutputSwitches({ device, ...appearance }: OutputSwitchesProps) {
           label={t('light.label')}
           activeColor={isLightOn ? colors.primary : undefined}
           loading={lightSwitch.isPending}
-          onPress={() => lightSwitch.mutate(!isLightOn, TOAST_ON_ERROR)}
+          onPress={() => lightSwitch.mutate(!isLightOn, { onError: showCommandError })}
         />
       )}
       <ConfirmSheet

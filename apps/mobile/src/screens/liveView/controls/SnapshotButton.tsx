@@ -4,7 +4,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
 import { callApi } from '../../../services/api';
-import { describeError } from '../../../services/requestError';
+import { showCommandError } from '../showCommandError';
 import { ControlButton, type ControlAppearance } from './ControlButton';
 
 interface SnapshotButtonProps extends ControlAppearance {
@@ -16,7 +16,7 @@ export function SnapshotButton({ deviceId, ...appearance }: SnapshotButtonProps)
   const snapshot = useMutation({
     mutationFn: () => callApi(endpoints.takeSnapshot, { params: { deviceId } }),
     onSuccess: () => showToast(t('snapshot.saved'), 'good'),
-    onError: (error) => showToast(describeError(error), 'danger'),
+    onError: showCommandError,
   });
 
   return (

@@ -13,7 +13,7 @@ const getOutputQueryOptions = (deviceId: string) =>
 
 async function storeOutputs(outputs: OutputState): Promise<void> {
   const { queryKey } = getOutputQueryOptions(outputs.deviceId);
-  // A poll that is on its way may be older.
+  // An in-flight poll may be older than `outputs`.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, outputs);
 }
@@ -30,7 +30,7 @@ function useOutputSwitch(
 
 export function useOutputs(deviceId: string) {
   const isScreenVisible = useIsScreenVisible();
-  // Polling keeps a battery camera awake, so it stops when nobody is looking.
+  // Polling keeps a battery camera awake, so it stops while the screen is hidden.
   const { data } = useQuery({
     ...getOutputQueryOptions(deviceId),
     enabled: isScreenVisible,

@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
 import { getPlatform } from '../../../platform';
-import { describeError } from '../../../services/requestError';
 import { streamTalk } from '../../../services/talk';
+import { showCommandError } from '../showCommandError';
 
 type TalkOutcome = 'finished' | 'interrupted' | 'permissionDenied' | 'releasedEarly';
 
@@ -34,7 +34,7 @@ export function useTalk(
       if (outcome === 'releasedEarly') showToast(t('talk.holdHint'));
       if (outcome === 'interrupted') showToast(t('talk.interrupted'), 'danger');
     },
-    onError: (error) => showToast(describeError(error), 'danger'),
+    onError: showCommandError,
   });
   const { mutate: startTalk } = talk;
   const isTalking = isHeld && talk.isPending;

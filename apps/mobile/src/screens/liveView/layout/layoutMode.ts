@@ -2,7 +2,7 @@ import type { Surface } from '../../../components/ui';
 import type { Layout } from '../../../theme/useLayout';
 
 /** `overlay` floats the controls over a picture that fills the window. */
-export type LayoutMode = 'phone' | 'overlay' | 'tabletLandscape' | 'tabletPortrait';
+type LayoutMode = 'phone' | 'overlay' | 'tabletLandscape' | 'tabletPortrait';
 
 const MIN_PAD_SIZE = 152;
 const MAX_PAD_SIZE = 216;

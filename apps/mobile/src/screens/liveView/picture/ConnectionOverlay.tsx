@@ -53,12 +53,14 @@ interface ConnectionOverlayProps {
 
 /** Says why there is no live picture. */
 export function ConnectionOverlay({ device, picture, onRetry }: ConnectionOverlayProps) {
-  const { t } = useTranslation('livePicture');
+  const { t } = useTranslation(['livePicture', 'devices', 'ui']);
   const isOffline = useIsOffline();
 
   if (!device.online) {
     const time = formatDateTime(device.lastSeenAt);
-    return <Message title={t('deviceOffline')} detail={t('lastSeen', { time })} />;
+    return (
+      <Message title={t('deviceOffline')} detail={t('devices:connection.lastSeen', { time })} />
+    );
   }
   switch (picture.state) {
     case 'connecting':
@@ -75,7 +77,7 @@ export function ConnectionOverlay({ device, picture, onRetry }: ConnectionOverla
         >
           <Button
             compact
-            label={t('retry')}
+            label={t('ui:retry')}
             icon={RotateCw}
             disabled={isOffline}
             onPress={onRetry}

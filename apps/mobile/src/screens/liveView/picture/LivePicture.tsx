@@ -23,7 +23,7 @@ interface LivePictureProps {
 /** Fills its parent with the device's picture and connection state. */
 export function LivePicture({ device, picture, muted, isTalking, chipInset }: LivePictureProps) {
   const { t } = useTranslation('livePicture');
-  const { connection, retry } = picture;
+  const { connection } = picture;
   const pictureState = useStore(connection.store);
   const { state, sourceKind, stills, video } = pictureState;
   const isLive = state === 'live';
@@ -46,7 +46,7 @@ export function LivePicture({ device, picture, muted, isTalking, chipInset }: Li
         {!isLive && <ThumbnailLayer device={device} />}
         {stills && <StillsLayer key={stills.url} stills={stills} opaque={isLive} />}
       </View>
-      <ConnectionOverlay device={device} picture={pictureState} onRetry={retry} />
+      <ConnectionOverlay device={device} picture={pictureState} onRetry={connection.start} />
       <View style={[styles.chips, chipInset]}>
         <PictureChips device={device} picture={pictureState} />
       </View>

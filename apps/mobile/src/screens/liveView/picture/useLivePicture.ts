@@ -10,8 +10,7 @@ import {
   type PictureState,
 } from '../../../services/live/liveConnection';
 
-export interface LivePictureHandle extends Pick<PictureState, 'state' | 'sourceKind' | 'hasSound'> {
-  retry(): void;
+export interface LivePictureHandle extends Pick<PictureState, 'state' | 'hasSound'> {
   /** For `LivePicture`, which follows each source without re-rendering the screen around it. */
   connection: LiveConnection;
 }
@@ -23,10 +22,9 @@ export function useLivePicture(device: Pick<Device, 'id' | 'online'>): LivePictu
   const shouldStream = device.online && isScreenVisible;
   const summary = useStore(
     connection.store,
-    useShallow(({ state, sourceKind, hasSound }) => ({
+    useShallow(({ state, hasSound }) => ({
       // The effect below is about to connect. Reporting that now saves a render of the screen.
       state: shouldStream && state === 'stopped' ? 'connecting' : state,
-      sourceKind,
       hasSound,
     })),
   );
@@ -41,8 +39,5 @@ export function useLivePicture(device: Pick<Device, 'id' | 'online'>): LivePictu
     };
   }, [connection, shouldStream]);
 
-  return useMemo(
-    () => ({ ...summary, retry: connection.start, connection }),
-    [connection, summary],
-  );
+  return { ...summary, connection };
 }

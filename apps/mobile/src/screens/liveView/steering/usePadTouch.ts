@@ -12,7 +12,7 @@ import {
 import type { TouchHandlers } from './TouchSurface';
 import { playHaptic, type useHoldInput } from './useHoldInput';
 
-/** A thumb that rests on the centre for longer is not asking to go home. */
+/** A longer press on the centre does not call `onCenterTap`. */
 const MAX_TAP_DURATION_MS = 600;
 const RESTING_AXES: PadAxes = { pan: 0, tilt: 0 };
 const RETURN_TIMING = { duration: durationsMs.transition, easing: Easing.out(Easing.cubic) };

@@ -1,12 +1,7 @@
 import type { Alarm } from '@tiltwatch/contracts';
 import { expect, test } from 'vitest';
-import {
-  flattenAlarmPages,
-  matchesFilter,
-  patchAlarm,
-  prependAlarm,
-  removeAlarm,
-} from '../alarmPages';
+import { listPagedItems } from '../../pagedData';
+import { matchesFilter, patchAlarm, prependAlarm, removeAlarm } from '../alarmPages';
 
 function createAlarm(id: string): Alarm {
   return {
@@ -43,7 +38,7 @@ test('an alarm that a later page holds is not added again', () => {
 });
 
 test('a patch changes only its alarm', () => {
-  expect(flattenAlarmPages(patchAlarm(pages, 'b', { read: true }))).toMatchObject([
+  expect(listPagedItems(patchAlarm(pages, 'b', { read: true }))).toMatchObject([
     { read: false },
     { read: true },
   ]);

@@ -8,7 +8,7 @@ export interface Reply {
   errorCode?: RequestErrorCode;
 }
 
-export interface SentCommand extends Partial<MoveCommand> {
+interface SentCommand extends Partial<MoveCommand> {
   type: 'move' | 'stop';
   sentAtMs: number;
   signal?: AbortSignal;
