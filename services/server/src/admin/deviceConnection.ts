@@ -1,6 +1,7 @@
 import { printableTextSchema } from '@tiltwatch/contracts';
 import type { CameraConnection } from '../cameras/cameraDriver';
-import { parseCameraUrl, probeCamera, type ProbedCamera } from '../cameras/connectCamera';
+import { parseCameraUrl } from '../cameras/cameraUrl';
+import { probeCamera, type ProbedCamera } from '../cameras/connectCamera';
 import { createIntegerSchema } from '../runtime/settings';
 import type { AdminContext } from './adminContext';
 import { AdminError } from './adminError';
@@ -66,6 +67,13 @@ export async function verifyConnection(
   }
 
   const camera = await probeCamera(connection, clock);
+  // Storing the ONVIF driver instead would silently drop the battery, sleep and SD card features.
+  if (vendorApiUrl && camera.kind !== 'reolink') {
+    throw new AdminError(
+      'camera_unreachable',
+      `No Reolink HTTP API answers at ${vendorApiUrl}. Give --api-url its address, or "${NONE}".`,
+    );
+  }
   const { relayTokens } = camera.description;
   for (const token of [sirenRelayToken, lightRelayToken]) {
     if (token === null || relayTokens.includes(token)) continue;

@@ -5,8 +5,6 @@ import { listApiOrigins } from './reolink/apiOrigins';
 import { hasReolinkApi } from './reolink/reolinkClient';
 import { createReolinkDriver } from './reolink/reolinkDriver';
 
-export { parseCameraUrl } from './cameraUrl';
-
 export interface ProbedCamera {
   kind: DriverKind;
   /** The given connection, with `vendorApiUrl` set to what was found. */
