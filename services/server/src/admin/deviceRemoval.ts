@@ -1,4 +1,5 @@
 import { deleteDevice } from '../devices/deviceQueries';
+import { createMediaMtxClient, getPathName } from '../live/mediaMtxClient';
 import { countDeviceMedia, eraseDeviceMedia } from '../media/deviceMedia';
 import type { AdminContext, CommandResult } from './adminContext';
 import { AdminError } from './adminError';
@@ -12,6 +13,15 @@ async function countDeviceData(context: AdminContext, deviceId: string) {
     [deviceId],
   );
   return { ...rowCounts, ...(await countDeviceMedia(context, deviceId)) };
+}
+
+/** While the server is stopped, MediaMTX would keep the camera's login and go on recording it. */
+async function deleteMediaMtxPath({ settings }: AdminContext, deviceId: string): Promise<void> {
+  if (!settings.mediaMtx) return;
+  await createMediaMtxClient(settings.mediaMtx)
+    .callApi('DELETE', `/v3/config/paths/delete/${getPathName(deviceId)}`)
+    // It fails if there is no such path or MediaMTX is stopped, and then nothing is recording.
+    .catch(() => undefined);
 }
 
 export async function removeDevice(
@@ -40,6 +50,7 @@ export async function removeDevice(
 
   // The rows go first, so that an interruption leaves no row that points at a missing file.
   await deleteDevice(context.database, id);
+  await deleteMediaMtxPath(context, id);
   await eraseDeviceMedia(context, id);
   return { json: { id, ...counts }, text: yes ? `Erased ${summary}` : `Erased "${name}".` };
 }

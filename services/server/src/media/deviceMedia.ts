@@ -1,3 +1,4 @@
+import type { Camera } from '../devices/camera';
 import type { CoreServices } from '../serverContext';
 import { dequeueDeviceDeletions } from './deletionQueueQueries';
 import { countPhotos } from './photoQueries';
@@ -30,4 +31,14 @@ export async function eraseDeviceMedia(
   await deleteAllSegments(settings, deviceId);
   await images.deleteDeviceImages(deviceId);
   await dequeueDeviceDeletions(database, deviceId);
+}
+
+/** Deletes the images that the tasks of an erased camera wrote after `eraseDeviceMedia` had run. */
+export async function eraseLateImages(
+  { database, images }: CoreServices,
+  camera: Camera,
+): Promise<void> {
+  await camera.tasks.close();
+  const deviceRow = await database.queryRow('SELECT FROM devices WHERE id = $1', [camera.id]);
+  if (!deviceRow) await images.deleteDeviceImages(camera.id);
 }

@@ -2,6 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { endpoints } from '@tiltwatch/contracts';
 import { getRecordingsDirectory } from '../live/pathDefaults';
 import type { ServerContext } from '../serverContext';
+import { eraseLateImages } from './deviceMedia';
 import { deleteQueuedImages } from './imageFiles';
 import { addPhotoRoutes } from './photoRoutes';
 import { openClipCache } from './recordings/clipCache';
@@ -23,6 +24,9 @@ export async function startMedia(context: ServerContext): Promise<void> {
   const storage = await startStorageMonitor(context, [settings.dataDirectory, recordingsDirectory]);
   routes.addRoute(endpoints.getStorageStatus, storage.getStatus);
   cameras.startWorkers((camera) => startTimelapseCapture(context, storage, camera));
+  cameras.startWorkers((camera) => ({
+    close: () => tasks.retryTask('erase late images', () => eraseLateImages(context, camera)),
+  }));
   tasks.repeatTask('delete image files', FILE_CLEANUP_INTERVAL_MS, () =>
     deleteQueuedImages(context, null, tasks.signal),
   );

@@ -7,6 +7,7 @@ import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { afterAll, afterEach, describe, expect, onTestFinished, test } from 'vitest';
 import { RELAY_TOKENS, startSimulatedCamera } from '../../../../../dev/cameras';
+import { startSimulatedBatteryCamera } from '../../../../../dev/cameras/reolink';
 import { runAdminCommand } from '../../../../../test/support/adminCommand';
 import { createApiClient } from '../../../../../test/support/apiClient';
 import { startTestServer } from '../../../../../test/support/testServer';
@@ -155,6 +156,22 @@ describe('device set', () => {
     expect((await runCommand(['device', 'check', 'Gate'])).exitCode).toBe(0);
   });
 
+  test('refuses an --api-url that has no Reolink API, and keeps the driver', async () => {
+    await server.addDevice(await startSimulatedBatteryCamera());
+    const { camera: otherCamera } = await startCamera();
+
+    const { exitCode } = await runCommand([
+      'device',
+      'set',
+      'Gate',
+      '--api-url',
+      otherCamera.origin,
+    ]);
+
+    expect(exitCode).toBe(EXIT_CODES.camera_unreachable);
+    expect(await readJson(['device', 'list'])).toMatchObject([{ driver: 'reolink' }]);
+  });
+
   test('takes a time zone in any letter case', async () => {
     await server.addCamera();
     expect(
@@ -231,6 +248,21 @@ describe('device remove', () => {
       /Presets: +1[^]*Nothing was erased/,
     );
     expect(await readJson(['device', 'list'])).toHaveLength(1);
+  });
+
+  test('leaves no picture that the running server was still writing', async () => {
+    const { deviceId } = await server.addCamera();
+    const camera = server.context.cameras.getCamera(deviceId);
+    const still = await camera.driver.takeSnapshot();
+
+    const removal = runCommand(['device', 'remove', deviceId, '--yes']);
+    // The last viewer's still can become the thumbnail as late as this.
+    const lateWrite = removal.then(() => camera.saveThumbnail(still));
+    camera.tasks.runTask('update thumbnail', () => lateWrite);
+    await lateWrite;
+
+    const deviceDirectory = server.context.images.getImagePath({ deviceId, fileName: '' });
+    await expect.poll(() => existsSync(deviceDirectory)).toBe(false);
   });
 
   test('erases the device and its images after a yes', async () => {

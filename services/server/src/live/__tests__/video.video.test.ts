@@ -4,6 +4,7 @@ import * as z from 'zod';
 import type { SimulatedCameraOptions } from '../../../../../dev/cameras';
 import { startSimulatedBatteryCamera } from '../../../../../dev/cameras/reolink';
 import { startMediaMtx, type RunningMediaMtx } from '../../../../../dev/mediamtx';
+import { runAdminCommand } from '../../../../../test/support/adminCommand';
 import {
   startTestServer,
   type TestServer,
@@ -156,6 +157,16 @@ describe('recording', () => {
     const listClips = async () =>
       (await client.requireReply('playback', `/list?path=${getPathName(deviceId)}`)).body.json();
     await expect.poll(listClips).not.toEqual([]);
+  });
+
+  test('ends when the device is erased while the server is stopped', async () => {
+    const { deviceId } = await addCamera();
+    await enableRecording(deviceId);
+
+    await server.restart(async () => {
+      await runAdminCommand(server.environment, ['device', 'remove', deviceId, '--yes']);
+      await expect.poll(() => findPath(deviceId)).toBeUndefined();
+    });
   });
 
   test('pauses while disk space is low', async () => {
