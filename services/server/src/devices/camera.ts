@@ -179,7 +179,6 @@ export class Camera {
   }
 
   applyRecord(record: DeviceRecord): void {
-    if (isDeepStrictEqual(record, this.record)) return;
     const { secrets } = this.services;
     const canKeepDriver =
       record.driverKind === this.record.driverKind &&

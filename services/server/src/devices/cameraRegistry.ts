@@ -1,10 +1,17 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../http/apiError';
+import { sleep } from '../runtime/clock';
 import { coalesceCalls } from '../runtime/coalesceCalls';
 import type { CoreServices } from '../serverContext';
 import { findAssignment } from './assignmentQueries';
 import { Camera } from './camera';
 import { listDeviceRecords, updateDevice, type DeviceChange } from './deviceQueries';
 import { getDeviceStatuses } from './statusQueries';
+
+// A starting camera takes about 25 requests. Hundreds at once would block the event loop for
+// seconds, miss their own deadlines, and double the heap.
+const START_BATCH_SIZE = 10;
+const START_BATCH_INTERVAL_MS = 250;
 
 /** One feature's state for one camera. Its background work belongs in `camera.tasks`. */
 export interface CameraWorker {
@@ -18,7 +25,9 @@ type WorkerFactory = (camera: Camera) => CameraWorker;
 
 interface RegistryEntry {
   camera: Camera;
+  /** Empty until `isStarted`. */
   workers: Map<WorkerFactory, CameraWorker>;
+  isStarted: boolean;
 }
 
 // An unknown device and another user's get the same error, so that ids reveal nothing.
@@ -33,15 +42,24 @@ async function closeEntry({ camera, workers }: RegistryEntry): Promise<void> {
 
 /** Keeps one `Camera` for each row of `devices`, with each feature's worker. */
 export function createCameraRegistry(services: CoreServices) {
-  const { database, events, tasks } = services;
+  const { clock, database, events, tasks } = services;
   const entries = new Map<string, RegistryEntry>();
   const workerFactories: WorkerFactory[] = [];
 
-  function addCamera(camera: Camera): void {
-    const entry: RegistryEntry = { camera, workers: new Map() };
-    entries.set(camera.id, entry);
+  function startEntry(entry: RegistryEntry): void {
+    if (entry.isStarted) return;
+    entry.isStarted = true;
     for (const createWorker of workerFactories)
-      entry.workers.set(createWorker, createWorker(camera));
+      entry.workers.set(createWorker, createWorker(entry.camera));
+  }
+
+  async function startInBatches(deviceIds: string[]): Promise<void> {
+    for (const [index, deviceId] of deviceIds.entries()) {
+      if (index > 0 && index % START_BATCH_SIZE === 0)
+        await sleep(clock, START_BATCH_INTERVAL_MS, tasks.signal);
+      const entry = entries.get(deviceId);
+      if (entry && !tasks.signal.aborted) startEntry(entry);
+    }
   }
 
   const reloadCameras = coalesceCalls(async () => {
@@ -61,9 +79,17 @@ export function createCameraRegistry(services: CoreServices) {
     }
     for (const [deviceId, record] of records) {
       const status = newStatuses.get(deviceId);
-      if (status) addCamera(new Camera(services, record, status));
-      else entries.get(deviceId)?.camera.applyRecord(record);
+      if (status) {
+        const camera = new Camera(services, record, status);
+        entries.set(deviceId, { camera, workers: new Map(), isStarted: false });
+      }
+      const entry = entries.get(deviceId);
+      if (!entry || isDeepStrictEqual(record, entry.camera.record)) continue;
+      // The workers must see the change, and not only its result.
+      startEntry(entry);
+      entry.camera.applyRecord(record);
     }
+    tasks.runTask('start cameras', () => startInBatches([...newStatuses.keys()]));
   });
 
   events.on('database.devicesChanged', () => tasks.retryTask('reload devices', reloadCameras));
@@ -73,9 +99,11 @@ export function createCameraRegistry(services: CoreServices) {
     entry.workers.forEach((worker) => worker.handleChange?.());
   });
 
+  /** A camera that is asked for does not wait for its batch. */
   function getEntry(deviceId: string): RegistryEntry {
     const entry = entries.get(deviceId);
     if (!entry) throw createNotFoundError();
+    startEntry(entry);
     return entry;
   }
 
@@ -88,6 +116,8 @@ export function createCameraRegistry(services: CoreServices) {
   return {
     reloadCameras,
     loadAssignedCameras,
+
+    isAssigned: (deviceId: string) => entries.get(deviceId)?.camera.isAssigned ?? false,
 
     /** Makes no access check. */
     getCamera: (deviceId: string) => getEntry(deviceId).camera,
@@ -108,8 +138,9 @@ export function createCameraRegistry(services: CoreServices) {
     /** Runs one worker for each present and future camera. Returns the function that finds one. */
     startWorkers<Worker extends object>(createWorker: (camera: Camera) => Worker & CameraWorker) {
       workerFactories.push(createWorker);
-      for (const { camera, workers } of entries.values())
-        workers.set(createWorker, createWorker(camera));
+      for (const { camera, workers, isStarted } of entries.values()) {
+        if (isStarted) workers.set(createWorker, createWorker(camera));
+      }
       return (deviceId: string) => getEntry(deviceId).workers.get(createWorker) as Worker;
     },
 

@@ -13,9 +13,9 @@ const MAX_CONCURRENT_UPDATES = 4;
 
 const pathSchema = z.object({ confName: z.string() });
 
-async function listConfiguredNames(client: MediaMtxClient): Promise<Set<string>> {
+async function listConfiguredDeviceIds(client: MediaMtxClient): Promise<Set<string>> {
   const paths = await client.listItems('/v3/paths/list', pathSchema);
-  return new Set(paths.map((path) => path.confName).filter(getPathDeviceId));
+  return new Set(paths.flatMap(({ confName }) => getPathDeviceId(confName) ?? []));
 }
 
 /** MediaMTX takes about half a minute to accept 500 paths, which recording should not wait for. */
@@ -40,20 +40,20 @@ export function startPathSync(
 ) {
   const { cameras, clock, events, settings } = context;
   const defaults = getPathDefaults(settings.dataDirectory);
-  const pathsByName = new Map<string, CameraPath>();
+  const paths = new Set<CameraPath>();
   const limit = pLimit(MAX_CONCURRENT_UPDATES);
   let isSpaceLow = false;
 
   const syncPaths = startSyncLoop(context, 'sync MediaMTX paths', async () => {
     await applyPathDefaults(client, defaults);
-    const configuredNames = await listConfiguredNames(client);
-    for (const name of configuredNames) {
-      if (pathsByName.get(name)?.camera.isAssigned) continue;
-      await client.callApi('DELETE', `/v3/config/paths/delete/${name}`);
-      configuredNames.delete(name);
+    const configuredIds = await listConfiguredDeviceIds(client);
+    for (const deviceId of configuredIds) {
+      if (cameras.isAssigned(deviceId)) continue;
+      await client.callApi('DELETE', `/v3/config/paths/delete/${getPathName(deviceId)}`);
+      configuredIds.delete(deviceId);
     }
-    for (const [name, path] of pathsByName) if (!configuredNames.has(name)) path.markMissing();
-    await limit.map(sortRecordedFirst(pathsByName.values()), (path) => path.applySettings());
+    for (const path of paths) if (!configuredIds.has(path.camera.id)) path.markMissing();
+    await limit.map(sortRecordedFirst(paths), (path) => path.applySettings());
   });
 
   events.on('storage.changed', ({ lowSpace }) => {
@@ -71,7 +71,7 @@ export function startPathSync(
       hasViewers,
       isRecordingPaused,
     });
-    pathsByName.set(getPathName(camera.id), path);
+    paths.add(path);
     let inputs = listPathInputs(camera);
     void syncPaths();
 
@@ -87,7 +87,7 @@ export function startPathSync(
       close() {
         // At shutdown the paths stay, so that recording goes on while the server restarts.
         if (context.tasks.signal.aborted) return;
-        pathsByName.delete(getPathName(camera.id));
+        paths.delete(path);
         void syncPaths();
       },
     };
