@@ -58,7 +58,7 @@ export function PhoneControls({ view }: { view: LiveView }) {
 
 const styles = StyleSheet.create({
   drawer: { flex: 1, marginTop: spacing.sm, marginHorizontal: spacing.sm },
-  scroller: { flex: 1, minHeight: sizes.touchTarget + 2 * spacing.sm },
+  scroller: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget + 2 * spacing.sm },
   scrollerContent: {
     flexGrow: 1,
     justifyContent: 'space-evenly',

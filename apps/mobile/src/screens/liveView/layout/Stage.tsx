@@ -8,6 +8,8 @@ import { OVERLAY_HEADER_HEIGHT } from './OverlayHeader';
 import { PictureButtons } from './PictureButtons';
 
 const ASPECT_RATIO = 16 / 9;
+/** Fits the connection message and its Retry button. */
+const MIN_HEIGHT = 136;
 const OVERLAY_CHIP_INSET = { top: OVERLAY_HEADER_HEIGHT, left: 0 };
 
 function getFrameStyle({ mode, visible, isDrawerOpen }: LiveView, layout: Layout) {
@@ -47,8 +49,8 @@ export function Stage({ view }: { view: LiveView }) {
 
 const styles = StyleSheet.create({
   stage: { overflow: 'hidden', backgroundColor: colors.stage },
-  // A banner takes its height from the picture, so that the pad stays where it is.
-  shrinkable: { flexShrink: 1 },
+  // A banner takes its height from the picture first, so that the controls stay in view.
+  shrinkable: { flexShrink: 100, minHeight: MIN_HEIGHT },
   fill: { flex: 1 },
   rounded: { borderRadius: radius.card },
   // At the top, so that the pad covers little of the smaller picture.

@@ -37,12 +37,16 @@ export function TabletControls({ view }: { view: LiveView }) {
 
   return (
     <Card style={styles.wideCard}>
-      <PadAndZoom view={view} />
+      {visible.steering && (
+        <View style={styles.wideCardStart}>
+          <PadAndZoom view={view} />
+          {lockNotice}
+        </View>
+      )}
       <View style={styles.wideCardEnd}>
         {speedSlider}
         {deviceControls}
       </View>
-      {lockNotice}
     </Card>
   );
 }
@@ -63,7 +67,19 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xl,
     marginTop: spacing.md,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.xxl,
   },
-  wideCardEnd: { flex: 1, gap: spacing.xxl, paddingHorizontal: spacing.sm },
+  wideCardStart: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xl,
+    paddingVertical: spacing.xxl,
+  },
+  wideCardEnd: {
+    flex: 1,
+    gap: spacing.xxl,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxl,
+  },
 });

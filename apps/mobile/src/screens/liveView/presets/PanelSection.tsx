@@ -40,6 +40,6 @@ export function PanelSection({ title, action, footnote, children }: PanelSection
 const styles = StyleSheet.create({
   section: { paddingBottom: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
-  title: { flex: 1, paddingLeft: spacing.lg },
+  title: { flex: 1, paddingLeft: spacing.lg, paddingVertical: spacing.sm },
   footnote: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

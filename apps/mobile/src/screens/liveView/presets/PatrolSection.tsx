@@ -2,6 +2,7 @@ import { PATROL, type Preset } from '@tiltwatch/contracts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { PanelSection } from './PanelSection';
 import { PointList } from './PointList';
 import type { PresetControls } from './usePresets';
@@ -13,6 +14,7 @@ interface PatrolSectionProps {
 
 export function PatrolSection({ controls, points }: PatrolSectionProps) {
   const { t } = useTranslation('presets');
+  const isOffline = useIsOffline();
   const [isReordering, setIsReordering] = useState(false);
   const canReorder = points.length > 1;
 
@@ -29,6 +31,7 @@ export function PatrolSection({ controls, points }: PatrolSectionProps) {
             variant="ghost"
             label={t(isReordering ? 'points.finishReorder' : 'points.reorder')}
             onPress={() => setIsReordering(!isReordering)}
+            disabled={isOffline}
           />
         )
       }

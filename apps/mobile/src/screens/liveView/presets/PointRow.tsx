@@ -1,12 +1,13 @@
 import type { Preset } from '@tiltwatch/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pill, Row } from '../../../components/ui';
+import { Row } from '../../../components/ui';
 import { PointThumbnail } from './PointThumbnail';
+import type { TourRole } from './tourSummary';
 
 interface PointRowProps {
   point: Preset;
-  tourRole: 'current' | 'next' | null;
+  tourRole: TourRole | null;
   disabled: boolean;
   actions: ReactNode;
   onPress: () => void;
@@ -15,7 +16,6 @@ interface PointRowProps {
 export function PointRow({ point, tourRole, disabled, actions, onPress }: PointRowProps) {
   const { t } = useTranslation('presets');
   const subtitle = point.lost ? t('point.lost') : t('point.dwell', { seconds: point.dwellSec });
-  const tone = tourRole === 'current' ? 'primary' : 'neutral';
 
   return (
     <Row
@@ -23,8 +23,8 @@ export function PointRow({ point, tourRole, disabled, actions, onPress }: PointR
       accessibilityHint={subtitle}
       title={point.name}
       subtitle={subtitle}
-      leading={<PointThumbnail point={point} />}
-      trailing={tourRole && <Pill label={t(`point.${tourRole}`)} tone={tone} />}
+      leading={<PointThumbnail point={point} tourRole={tourRole} />}
+      trailing={null}
       actions={actions}
       onPress={onPress}
       disabled={disabled}

@@ -1,7 +1,15 @@
 import { sizes, spacing } from '@tiltwatch/design-tokens';
+import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, InlineError, Toggle, type Surface } from '../../../components/ui';
+import {
+  AppText,
+  Button,
+  IconTile,
+  InlineError,
+  Toggle,
+  type Surface,
+} from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { describeError } from '../../../services/requestError';
 import { canTour } from './presetList';
@@ -16,8 +24,9 @@ interface TourRowProps {
 }
 
 /** The tour's status and switch, and the button that resumes it after a manual input. */
-export function TourRow({ controls: { deviceId, presets }, surface = 'light' }: TourRowProps) {
+export function TourRow({ controls, surface = 'light' }: TourRowProps) {
   const { t } = useTranslation('presets');
+  const { deviceId, presets } = controls;
   const isOffline = useIsOffline();
   const { tour, loadError, reloadTour, setTour, isPending } = useTour(deviceId);
   const isRunning = tour?.running ?? false;
@@ -30,9 +39,17 @@ export function TourRow({ controls: { deviceId, presets }, surface = 'light' }: 
       {tour && presets ? (
         <TourStatus tour={tour} presets={presets} surface={surface} />
       ) : (
-        <AppText variant="label" tone="secondary" surface={surface} style={styles.placeholder}>
-          {t('tour.title')}
-        </AppText>
+        <>
+          <IconTile icon={Route} />
+          <View accessible style={styles.placeholder}>
+            <AppText variant="label" surface={surface}>
+              {t('tour.title')}
+            </AppText>
+            <AppText variant="caption" tone="secondary" surface={surface}>
+              {t(isOffline || controls.loadError ? 'tour.notLoaded' : 'tour.loading')}
+            </AppText>
+          </View>
+        </>
       )}
       {tour && presets && canResumeTour(tour, presets) && (
         <Button

@@ -21,6 +21,8 @@ export function TourStatus({ tour, presets, surface }: TourStatusProps) {
   const { title, detail } = summarizeTour(tour, presets, useSession().username);
   const currentPoint = presets.find(({ id }) => id === tour.currentPresetId);
   const isInterrupted = canResumeTour(tour, presets);
+  // The row keeps its height from one point to the next, whatever their names.
+  const lineCount = tour.running ? 1 : 2;
 
   useEffect(() => {
     if (isInterrupted) AccessibilityInfo.announceForAccessibility(title);
@@ -35,10 +37,10 @@ export function TourStatus({ tour, presets, surface }: TourStatusProps) {
         !isInterrupted && <IconTile icon={Route} />
       )}
       <View accessible style={styles.texts}>
-        <AppText variant="label" surface={surface} numberOfLines={2}>
+        <AppText variant="label" surface={surface} numberOfLines={lineCount}>
           {title}
         </AppText>
-        <AppText variant="caption" tone="secondary" surface={surface} numberOfLines={2}>
+        <AppText variant="caption" tone="secondary" surface={surface} numberOfLines={lineCount}>
           {detail}
         </AppText>
       </View>

@@ -3,6 +3,8 @@ import { i18n } from '../../../i18n';
 import type { Tour } from '../../../services/steering/steeringQueries';
 import { canTour, countTourPoints } from './presetList';
 
+export type TourRole = 'current' | 'next';
+
 interface TourSummary {
   title: string;
   detail: string;
@@ -62,7 +64,7 @@ export function getDwellRemainingMs(
   return Math.max((dwellRemainingMs ?? 0) - elapsedMs, 0);
 }
 
-export function getTourRole(tour: TourState, presetId: string): 'current' | 'next' | null {
+export function getTourRole(tour: TourState, presetId: string): TourRole | null {
   if (!tour.running) return null;
   if (presetId === tour.currentPresetId) return 'current';
   return presetId === tour.nextPresetId ? 'next' : null;

@@ -29,7 +29,7 @@ test.each([
   ['Tour', 'Visits 2 points in turn', NEVER_STARTED],
   ['Moving to Gate', 'Next: Dock', createRunningTour('moving')],
   ['At Gate', 'Next: Dock', createRunningTour('dwelling')],
-  ['Tour waiting', 'It goes on when the camera is ready', createRunningTour('waiting')],
+  ['Tour waiting', "The camera isn't ready yet", createRunningTour('waiting')],
   ['Tour stopped', 'dana took control', createStoppedTour('manual_input', 'dana')],
   ['Tour stopped', 'You took control', createStoppedTour('manual_input', 'sam')],
   ['Tour stopped', 'dana switched it off', createStoppedTour('switched_off', 'dana')],
