@@ -10,13 +10,14 @@ import { PairingSteps } from './PairingSteps';
 import { useFirstDeviceAction } from './useFirstDeviceAction';
 
 const MAX_LANDSCAPE_WIDTH = 1040;
+const MAX_PORTRAIT_TEXT_WIDTH = 400;
 // Keeps the action above the tab bar on the smallest phone.
 const ILLUSTRATION_WINDOW_FRACTION = 0.285;
 
 /** The Devices tab of an account with no devices. */
 export function FirstDeviceGuide() {
   const { t } = useTranslation('listStates');
-  const { height, isLandscape, isTablet } = useLayout();
+  const { height, isLandscape, isTablet, isCompactHeight } = useLayout();
   const { fontScale } = useWindowDimensions();
   const canManage = useCanManage();
   const action = useFirstDeviceAction();
@@ -25,7 +26,15 @@ export function FirstDeviceGuide() {
   const details = (
     <>
       <Divider />
-      <View style={styles.details}>{canManage ? <PairingSteps /> : <AccountDetails />}</View>
+      <View
+        style={[
+          styles.details,
+          !isLandscape && styles.portraitColumn,
+          isCompactHeight && styles.compactDetails,
+        ]}
+      >
+        {canManage ? <PairingSteps /> : <AccountDetails />}
+      </View>
     </>
   );
 
@@ -41,7 +50,12 @@ export function FirstDeviceGuide() {
         />
         <View style={[isLandscape && styles.textColumn, hasDetailsInColumn && styles.tabletColumn]}>
           <View
-            style={[styles.summary, isLandscape ? styles.landscapeSummary : styles.portraitSummary]}
+            style={[
+              styles.summary,
+              isLandscape
+                ? styles.landscapeSummary
+                : [styles.portraitColumn, styles.portraitSummary],
+            ]}
           >
             <AppText
               role="heading"
@@ -73,13 +87,10 @@ const styles = StyleSheet.create({
   textColumn: { width: '48%' },
   tabletColumn: { width: '44%', paddingHorizontal: spacing.xxl, paddingVertical: spacing.xxxl },
   summary: { gap: spacing.xs, padding: spacing.lg },
-  portraitSummary: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.dialogWidth,
-    paddingTop: 0,
-  },
-  landscapeSummary: { gap: spacing.sm, paddingVertical: spacing.xl },
+  portraitColumn: { alignSelf: 'center', width: '100%', maxWidth: MAX_PORTRAIT_TEXT_WIDTH },
+  portraitSummary: { paddingTop: 0 },
+  landscapeSummary: { gap: spacing.sm },
   action: { marginTop: spacing.md },
   details: { padding: spacing.lg },
+  compactDetails: { paddingVertical: spacing.md },
 });

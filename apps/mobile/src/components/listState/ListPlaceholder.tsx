@@ -19,7 +19,7 @@ interface EmptyContent {
   action?: ButtonProps;
 }
 
-interface ListPlaceholderProps {
+export interface ListPlaceholderProps {
   list: ListName;
   state: ListState;
   skeleton: ReactNode;

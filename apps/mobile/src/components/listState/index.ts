@@ -1,3 +1,4 @@
+export { CardList } from './CardList';
 export { ListBanners } from './ListBanners';
 export { ListPlaceholder } from './ListPlaceholder';
 export { useListState, type ListState } from './useListState';

@@ -10,6 +10,7 @@ import { Card } from './Card';
 import { IconTile } from './IconTile';
 
 const MAX_TEXT_WIDTH = 360;
+const MIN_ACTION_WIDTH = 128;
 
 interface EmptyCardProps {
   title: string;
@@ -36,7 +37,7 @@ export function EmptyCard({
   const isStacked = !isCompactHeight;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isStacked && styles.cardStacked]}>
       <View style={[styles.summary, isStacked && styles.summaryStacked]}>
         {icon ? <IconTile icon={icon} tone={tone} large /> : illustration}
         <View style={[styles.texts, isStacked && styles.textsStacked]}>
@@ -59,11 +60,12 @@ export function EmptyCard({
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth, padding: spacing.xl },
+  card: { alignSelf: 'center', width: '100%', padding: spacing.xl },
+  cardStacked: { maxWidth: sizes.readableWidth },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   summaryStacked: { flexDirection: 'column', paddingVertical: spacing.md },
   texts: { flexShrink: 1, gap: spacing.sm },
   textsStacked: { width: '100%', maxWidth: MAX_TEXT_WIDTH },
-  action: { alignSelf: 'flex-start', marginTop: spacing.md },
+  action: { alignSelf: 'flex-start', minWidth: MIN_ACTION_WIDTH, marginTop: spacing.md },
   actionStacked: { alignSelf: 'center' },
 });

@@ -9,10 +9,13 @@ interface TabHeaderProps {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
+  /** Segments or filters: beside the title in a wide window, and under it otherwise. */
+  controls?: ReactNode;
 }
 
-export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
-  const { isCompactHeight } = useLayout();
+export function TabHeader({ title, subtitle, actions, controls }: TabHeaderProps) {
+  const { isCompactHeight, isLandscape, isTablet } = useLayout();
+  const hasRoomForSubtitle = !(isCompactHeight && controls);
 
   return (
     <View style={[styles.header, isCompactHeight && styles.headerCompact]}>
@@ -25,13 +28,18 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
         >
           {title}
         </AppText>
-        {subtitle ? (
+        {subtitle && hasRoomForSubtitle ? (
           <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={maxFontScales.header}>
             {subtitle}
           </AppText>
         ) : null}
       </View>
       <View style={styles.actions}>{actions}</View>
+      {controls ? (
+        <View style={isLandscape || isTablet ? styles.besideTitle : styles.underTitle}>
+          {controls}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -39,6 +47,7 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     paddingTop: spacing.lg,
@@ -53,4 +62,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
+  besideTitle: { width: sizes.dialogWidth, maxWidth: '65%' },
+  underTitle: { width: '100%' },
 });

@@ -7,8 +7,6 @@ import { SegmentedControl, type Option } from '../../components/ui';
 import { useDeviceListQuery } from '../../hooks/useDevices';
 import type { AlarmFilter } from '../../services/alarms/alarmPages';
 
-const TYPE_CONTROL_MIN_WIDTH = 192;
-
 interface AlarmFiltersProps {
   filter: AlarmFilter;
   onChange: (filter: AlarmFilter) => void;
@@ -53,6 +51,6 @@ export function AlarmFilters({ filter, onChange }: AlarmFiltersProps) {
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  typeControl: { flexGrow: 1, flexShrink: 1, minWidth: TYPE_CONTROL_MIN_WIDTH },
+  filters: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  typeControl: { flexGrow: 1 },
 });

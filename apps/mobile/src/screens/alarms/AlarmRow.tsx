@@ -3,8 +3,9 @@ import { colors, radius, sizes, spacing } from '@tiltwatch/design-tokens';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { RowSkeleton } from '../../components/RowSkeleton';
 import { ServerImage } from '../../components/ServerImage';
-import { AppText, Card, Skeleton, Touchable } from '../../components/ui';
+import { AppText, Touchable } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/routes';
 import { ALARM_TYPE_ICONS } from './alarmTypeIcons';
 
@@ -25,49 +26,40 @@ export const AlarmRow = memo(function AlarmRow({ alarm, time }: AlarmRowProps) {
   const TypeIcon = ALARM_TYPE_ICONS[alarm.type];
 
   return (
-    <Card padded={false}>
-      <Touchable
-        aria-label={t(alarm.read ? 'row.label' : 'row.unreadLabel', { deviceName, type, time })}
-        onPress={() => navigation.navigate('AlarmDetail', { alarmId: alarm.id })}
-        style={styles.row}
-      >
-        <View style={styles.thumbnail}>
-          <TypeIcon size={sizes.icon} color={colors.textSecondary} />
-          {firstFrame && (
-            <ServerImage url={firstFrame.thumbnailUrl} alt="" style={StyleSheet.absoluteFill} />
-          )}
-        </View>
-        <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {deviceName}
-          </AppText>
-          <AppText variant="label" tone={alarm.type === 'sensor' ? 'warning' : 'secondary'}>
-            {type}
-          </AppText>
-          <AppText variant="caption" tone="secondary">
-            {time}
-          </AppText>
-        </View>
-        {!alarm.read && <View style={styles.unreadDot} />}
-      </Touchable>
-    </Card>
+    <Touchable
+      aria-label={t(alarm.read ? 'row.label' : 'row.unreadLabel', { deviceName, type, time })}
+      onPress={() => navigation.navigate('AlarmDetail', { alarmId: alarm.id })}
+      style={styles.row}
+    >
+      <View style={styles.thumbnail}>
+        <TypeIcon size={sizes.icon} color={colors.textSecondary} />
+        {firstFrame && (
+          <ServerImage url={firstFrame.thumbnailUrl} alt="" style={StyleSheet.absoluteFill} />
+        )}
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {deviceName}
+        </AppText>
+        <AppText variant="label" tone={alarm.type === 'sensor' ? 'warning' : 'secondary'}>
+          {type}
+        </AppText>
+        <AppText variant="caption" tone="secondary">
+          {time}
+        </AppText>
+      </View>
+      {!alarm.read && <View style={styles.unreadDot} />}
+    </Touchable>
   );
 });
 
 export function AlarmRowSkeleton() {
-  return (
-    <Card padded={false} style={styles.row}>
-      <Skeleton {...THUMBNAIL_SIZE} borderRadius={radius.tile} />
-      <View style={styles.skeletonTexts}>
-        <Skeleton width="70%" height={spacing.lg} />
-        <Skeleton width="45%" height={spacing.md} />
-      </View>
-    </Card>
-  );
+  return <RowSkeleton thumbnailSize={THUMBNAIL_SIZE} />;
 }
 
 const styles = StyleSheet.create({
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -83,7 +75,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   texts: { flex: 1 },
-  skeletonTexts: { flex: 1, gap: spacing.sm },
   unreadDot: {
     width: spacing.md,
     height: spacing.md,

@@ -1,4 +1,4 @@
-import { spacing } from '@tiltwatch/design-tokens';
+import { colors, spacing } from '@tiltwatch/design-tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, InlineError } from '../../../components/ui';
@@ -29,7 +29,7 @@ export function SaveBar({ form }: SaveBarProps) {
           label={t('discard.action')}
           onPress={form.discardEdits}
           disabled={form.isSaving}
-          style={styles.button}
+          style={[styles.button, styles.discard]}
         />
         <Button
           label={t('save')}
@@ -46,4 +46,6 @@ export function SaveBar({ form }: SaveBarProps) {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: { flex: 1 },
+  // The secondary tint does not show on the screen's wash.
+  discard: { backgroundColor: colors.surface },
 });

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { DeviceSettings } from '@tiltwatch/contracts';
-import { radius, sizes } from '@tiltwatch/design-tokens';
 import { useTranslation } from 'react-i18next';
-import { Banner, InlineError, Skeleton, SkeletonGroup } from '../../../components/ui';
+import { RowSkeleton } from '../../../components/RowSkeleton';
+import { Banner, Section, SkeletonGroup } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { describeError } from '../../../services/requestError';
 import { WorkingHoursSection } from '../workingHours/WorkingHoursSection';
@@ -11,6 +11,8 @@ import { MotionSection } from './MotionSection';
 import { SleepSection } from './SleepSection';
 import type { SettingsForm } from './useSettingsForm';
 
+const SKELETON_SECTION_COUNT = 3;
+
 interface SettingsSectionsProps {
   form: SettingsForm;
   query: UseQueryResult<DeviceSettings>;
@@ -18,7 +20,7 @@ interface SettingsSectionsProps {
 
 /** The sections that need the settings reply, or the state of its request. */
 export function SettingsSections({ form, query }: SettingsSectionsProps) {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'ui']);
   const isOffline = useIsOffline();
   const { data: settings, error, refetch } = query;
 
@@ -38,13 +40,24 @@ export function SettingsSections({ form, query }: SettingsSectionsProps) {
       </>
     );
   if (isOffline) return <Banner tone="neutral" title={t('notCached')} />;
-  if (error) return <InlineError message={describeError(error)} onRetry={() => void refetch()} />;
-
+  if (error)
+    return (
+      <Banner
+        tone="danger"
+        title={t('loadFailed')}
+        message={describeError(error)}
+        action={{ label: t('ui:retry'), onPress: () => void refetch() }}
+      />
+    );
   return (
     <SkeletonGroup>
-      <Skeleton height={3 * sizes.row} borderRadius={radius.card} />
-      <Skeleton height={2 * sizes.row} borderRadius={radius.card} />
-      <Skeleton height={3 * sizes.row} borderRadius={radius.card} />
+      {Array.from({ length: SKELETON_SECTION_COUNT }, (_, index) => (
+        <Section key={index}>
+          <RowSkeleton />
+          <RowSkeleton />
+          <RowSkeleton />
+        </Section>
+      ))}
     </SkeletonGroup>
   );
 }

@@ -2,7 +2,7 @@ import type { Recording } from '@tiltwatch/contracts';
 import Play from 'lucide-react-native/icons/play';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Row } from '../../../components/ui';
+import { Row } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useAppNavigation } from '../../../navigation/routes';
 import { formatTime } from '../../../utils/formatTime';
@@ -11,10 +11,9 @@ import { formatDuration } from './formatDuration';
 
 interface RecordingRowProps {
   recording: Recording;
-  width: number;
 }
 
-export const RecordingRow = memo(function RecordingRow({ recording, width }: RecordingRowProps) {
+export const RecordingRow = memo(function RecordingRow({ recording }: RecordingRowProps) {
   const { t } = useTranslation('media');
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
@@ -23,16 +22,14 @@ export const RecordingRow = memo(function RecordingRow({ recording, width }: Rec
   const duration = formatDuration(recording.durationSec);
 
   return (
-    <Card padded={false} style={{ width }}>
-      <Row
-        icon={Play}
-        title={time}
-        subtitle={deviceName}
-        value={duration}
-        aria-label={t('recordings.rowLabel', { time, deviceName, duration })}
-        disabled={isOffline}
-        onPress={() => navigation.navigate('RecordingPlayer', { recording })}
-      />
-    </Card>
+    <Row
+      icon={Play}
+      title={time}
+      subtitle={deviceName}
+      value={duration}
+      aria-label={t('recordings.rowLabel', { time, deviceName, duration })}
+      disabled={isOffline}
+      onPress={() => navigation.navigate('RecordingPlayer', { recording })}
+    />
   );
 });

@@ -1,24 +1,14 @@
-import { radius, sizes, spacing } from '@tiltwatch/design-tokens';
 import Film from 'lucide-react-native/icons/film';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import {
-  ListBanners,
-  ListPlaceholder,
-  useListState,
-  usePullToRefresh,
-} from '../../../components/listState';
-import { Banner, Skeleton, SkeletonGroup, Spinner, useContentStyle } from '../../../components/ui';
-import { useGridLayout } from '../../../hooks/useGridLayout';
+import { CardList, ListBanners, useListState } from '../../../components/listState';
+import { RowSkeleton } from '../../../components/RowSkeleton';
+import { Banner } from '../../../components/ui';
 import { DayPicker } from '../DayPicker';
 import type { DaySelection } from '../useDaySelection';
 import { useDeviceName } from '../useDeviceName';
 import { usePagedItems } from '../../../hooks/usePagedItems';
 import { RecordingRow } from './RecordingRow';
 import { useRecordingsQuery } from './useRecordingsQuery';
-
-const MIN_ROW_WIDTH = 320;
-const SKELETON_ROW_COUNT = 5;
 
 interface RecordingsSegmentProps {
   daySelection: DaySelection;
@@ -29,7 +19,6 @@ export function RecordingsSegment({ daySelection }: RecordingsSegmentProps) {
   const query = useRecordingsQuery(daySelection.dayQuery);
   const { items: recordings, loadNextPage } = usePagedItems(query);
   const state = useListState({ query, itemCount: recordings.length });
-  const { columnCount, cellWidth } = useGridLayout(MIN_ROW_WIDTH, spacing.md);
   const unavailableIds = [
     ...new Set(query.data?.pages.flatMap((page) => page.unavailableDeviceIds ?? [])),
   ];
@@ -41,17 +30,17 @@ export function RecordingsSegment({ daySelection }: RecordingsSegmentProps) {
   };
 
   return (
-    <FlatList
-      key={columnCount}
-      numColumns={columnCount}
-      data={state.kind === 'content' ? recordings : []}
-      renderItem={({ item }) => <RecordingRow recording={item} width={cellWidth} />}
-      contentContainerStyle={useContentStyle({ hasTabBar: true, fullWidth: true })}
-      columnWrapperStyle={columnCount > 1 ? styles.spaced : undefined}
-      refreshControl={usePullToRefresh(state.refetch)}
+    <CardList
+      list="recordings"
+      state={state}
+      items={recordings}
+      renderItem={(recording) => <RecordingRow recording={recording} />}
+      itemSkeleton={<RowSkeleton />}
+      noItems={isComplete ? noItems : undefined}
+      isLoadingNextPage={query.isFetchingNextPage}
       onEndReached={loadNextPage}
-      ListHeaderComponent={
-        <View style={styles.spaced}>
+      header={
+        <>
           <ListBanners state={state} />
           {state.hasDevices && <DayPicker selection={daySelection} />}
           {!isComplete && (
@@ -61,17 +50,8 @@ export function RecordingsSegment({ daySelection }: RecordingsSegmentProps) {
               onRetry={state.refetch}
             />
           )}
-        </View>
+        </>
       }
-      ListEmptyComponent={
-        <ListPlaceholder
-          list="recordings"
-          state={state}
-          skeleton={<RecordingsSkeleton />}
-          noItems={isComplete ? noItems : undefined}
-        />
-      }
-      ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
     />
   );
 }
@@ -100,17 +80,3 @@ function UnavailableDevicesBanner({
     />
   );
 }
-
-function RecordingsSkeleton() {
-  return (
-    <SkeletonGroup style={styles.spaced}>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <Skeleton key={index} height={sizes.row} borderRadius={radius.card} />
-      ))}
-    </SkeletonGroup>
-  );
-}
-
-const styles = StyleSheet.create({
-  spaced: { gap: spacing.md },
-});

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { endpoints, hasCapability } from '@tiltwatch/contracts';
-import { radius, spacing } from '@tiltwatch/design-tokens';
+import { spacing } from '@tiltwatch/design-tokens';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,18 +13,14 @@ import {
   useListState,
   usePullToRefresh,
 } from '../../../components/listState';
-import {
-  EmptyCard,
-  Skeleton,
-  SkeletonGroup,
-  useContentStyle,
-  type Option,
-} from '../../../components/ui';
+import { EmptyCard, useContentStyle, type Option } from '../../../components/ui';
 import { deviceListOptions } from '../../../services/deviceList';
 import { getQueryOptions } from '../../../services/queryCache';
+import { useLayout } from '../../../theme/useLayout';
 import { DayPicker } from '../DayPicker';
 import type { DaySelection } from '../useDaySelection';
-import { FRAME_ASPECT_RATIO, TimelapsePlayer } from './TimelapsePlayer';
+import { TimelapseSkeleton } from './TimelapseCard';
+import { TimelapsePlayer } from './TimelapsePlayer';
 
 interface TimelapseSegmentProps {
   daySelection: DaySelection;
@@ -43,6 +39,7 @@ function useDeviceOptions(): Option<string>[] {
 
 export function TimelapseSegment({ daySelection }: TimelapseSegmentProps) {
   const { t } = useTranslation('media');
+  const { isLandscape, isTablet } = useLayout();
   const deviceOptions = useDeviceOptions();
   const [selectedId, setSelectedId] = useState<string>();
   const device = deviceOptions.find(({ value }) => value === selectedId) ?? deviceOptions[0];
@@ -65,7 +62,7 @@ export function TimelapseSegment({ daySelection }: TimelapseSegmentProps) {
     >
       <ListBanners state={state} />
       {device && (
-        <View style={styles.pickers}>
+        <View style={[styles.pickers, (isLandscape || isTablet) && styles.row]}>
           <DevicePicker options={deviceOptions} selectedOption={device} onSelect={setSelectedId} />
           <DayPicker selection={daySelection} />
         </View>
@@ -83,11 +80,7 @@ export function TimelapseSegment({ daySelection }: TimelapseSegmentProps) {
       <ListPlaceholder
         list="timelapse"
         state={state}
-        skeleton={
-          <SkeletonGroup>
-            <Skeleton aspectRatio={FRAME_ASPECT_RATIO} borderRadius={radius.card} />
-          </SkeletonGroup>
-        }
+        skeleton={<TimelapseSkeleton />}
         noItems={{
           icon: Timer,
           title: t('timelapse.emptyTitle'),
@@ -100,10 +93,9 @@ export function TimelapseSegment({ daySelection }: TimelapseSegmentProps) {
 
 const styles = StyleSheet.create({
   pickers: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  row: { flexDirection: 'row' },
 });
