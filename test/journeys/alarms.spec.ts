@@ -105,3 +105,15 @@ test('a cached alarm opens read-only after an offline launch', async ({
 
   await expect(page.getByRole('button', { name: 'Delete alarm' })).toBeDisabled();
 });
+
+test("Alarm Detail links to its device's Live View", async ({ server, operator, phone, page }) => {
+  const { deviceId } = await server.addCamera({ name: 'Gate', users: [operator] });
+  await seedAlarm(server, { deviceId });
+  await phone.launchSignedIn(operator);
+  await phone.openTab('Alarms');
+  await getAlarmRows(page).tap();
+
+  await page.getByRole('button', { name: 'Open Live View' }).tap();
+
+  await expect(page.getByRole('img', { name: 'Live picture of Gate' })).toBeVisible();
+});

@@ -98,3 +98,18 @@ test('the siren asks first, and then shows what the device reports', async ({
   camera.setOutput('siren', false);
   await expect(siren).not.toBeChecked();
 });
+
+test('the light switches without a question', async ({ gate: { camera }, page }) => {
+  const light = page.getByRole('switch', { name: 'Light' });
+  await light.tap();
+
+  await expect(light).toBeChecked();
+  expect(camera.getOutputs().light).toBe(true);
+});
+
+test('Snapshot saves a photo', async ({ operator, page }) => {
+  await page.getByRole('button', { name: 'Snapshot' }).tap();
+
+  await expect(page.getByText('Saved to Photos')).toBeVisible();
+  expect((await operator.api.get('/photos')).body.items).toMatchObject([{ source: 'snapshot' }]);
+});

@@ -65,3 +65,21 @@ test('a failed picture comes back with the network', async ({ server, operator, 
   await phone.setAirplaneMode(false);
   await expect(getPictureLabel(page, 'Live')).toBeVisible();
 });
+
+test('a stream with no first frame in 10 s shows Failed', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  await server.addCamera({ users: [operator] });
+  await page.route('**/stream', () => undefined);
+  await page.clock.install();
+  await phone.launchSignedIn(operator);
+  await page.getByRole('button', { name: 'Gate' }).tap();
+  await expect(getPictureLabel(page, 'Connecting')).toBeVisible();
+
+  await page.clock.fastForward(10_000);
+
+  await expect(getPictureLabel(page, 'Failed')).toBeVisible();
+});

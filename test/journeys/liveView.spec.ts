@@ -74,3 +74,57 @@ test('full screen forces landscape, and Back leaves it before the screen', async
   await expectPhoneState({ landscapeLocked: false, keepAwake: false });
   await expect(getPad(phone)).toBeHidden();
 });
+
+test('a camera that only takes pictures has Snapshot as its only control', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const features = { ptz: false, zoom: false, talk: false, relays: false };
+  await server.addCamera({ name: 'Gate', users: [operator], features });
+  await phone.launchSignedIn(operator);
+  await openLiveView(phone, 'Gate');
+
+  await expect(page.getByRole('button').filter({ hasText: /./ })).toHaveText(['Snapshot']);
+  await expect(page.getByRole('switch')).toHaveCount(0);
+  await expect(page.getByRole('slider')).toHaveCount(0);
+});
+
+test('an offline device shows its last picture and no controls', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const { camera, deviceId } = await server.addCamera({ name: 'Gate', users: [operator] });
+  await phone.launchSignedIn(operator);
+  await openLiveView(phone, 'Gate');
+
+  camera.setOffline(true);
+  server.context.cameras.getCamera(deviceId).updateStatus({ online: false });
+
+  await expect(page.getByText('Device offline', { exact: true })).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: 'Last picture of Gate' }).locator('img'),
+  ).toBeVisible();
+  await expect(page.getByRole('button'), 'Back and Device settings').toHaveCount(2);
+  await expect(page.getByRole('switch')).toHaveCount(0);
+});
+
+test('a banner leaves the tour switch in view on a small phone', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  await server.addCamera({ name: 'Gate', users: [operator] });
+  await phone.setViewport('small');
+  await phone.launchSignedIn(operator);
+  await openLiveView(phone, 'Gate');
+
+  await phone.setAirplaneMode(true);
+
+  await expect(page.getByText('Needs a connection')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Tour' })).toBeInViewport({ ratio: 0.99 });
+});

@@ -94,3 +94,47 @@ test('a rebooting device shows its last known settings until it is back', async 
   await expect(page.getByRole('status').getByText('Device is back online.')).toBeVisible();
   await expect(page.getByLabel('Name')).toBeEditable();
 });
+
+test('a battery below 30% blocks Update firmware', async ({ server, manager, phone, page }) => {
+  await addBatteryCamera(server, [manager], { state: { batteryPct: 29 } });
+  await phone.launchSignedIn(manager);
+  await openDeviceSettings(phone, 'Garden');
+
+  await page.getByRole('button', { name: 'Update firmware' }).tap();
+
+  await expect(page.getByText('Charge the battery to 30% first')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a running job is polled while the feed is down', async ({ server, manager, phone, page }) => {
+  const { camera, path } = await addBatteryCamera(server, [manager], {
+    state: { formatDurationMs: 120_000 },
+  });
+  await page.routeWebSocket('**/events', () => {});
+  await manager.api.post(`${path}/format`);
+  await phone.launchSignedIn(manager);
+  await openDeviceSettings(phone, 'Garden');
+  await expect(page.getByRole('status').getByText('Formatting SD card')).toBeVisible();
+
+  camera.updateState({ sdStatus: 'ok' });
+
+  await expect(page.getByText('Last resultSD card formatted.')).toBeVisible();
+});
+
+test('an offline device cannot be formatted, updated or rebooted', async ({
+  server,
+  manager,
+  phone,
+  page,
+}) => {
+  const { camera, deviceId } = await addBatteryCamera(server, [manager]);
+  await phone.launchSignedIn(manager);
+  await openDeviceSettings(phone, 'Garden');
+  await expect(page.getByRole('button', { name: 'Update firmware' })).toBeEnabled();
+
+  camera.setOffline(true);
+  server.context.cameras.getCamera(deviceId).updateStatus({ online: false });
+
+  for (const name of ['Format SD card', 'Update firmware', 'Reboot'])
+    await expect(page.getByRole('button', { name })).toBeDisabled();
+});

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support';
+import { INTERNAL_ERROR_REPLY } from './support/deviceList';
 import { holdPad, openLiveView, tapPadButton } from './support/liveView';
 import { addPatrolPoints, expectDirection, expectPanPosition } from './support/steering';
 
@@ -150,4 +151,36 @@ test("a manager changes the camera's steering settings", async ({
     .toEqual({ reversePan: true, reverseTilt: false, idleAction: 'home', idleMinutes: 30 });
   await holdPad(phone, { pan: 1 });
   await expectDirection(camera, { pan: -1 });
+});
+
+test('a 17th patrol point is refused before its form opens', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const device = await server.addCamera({ name: 'Yard', users: [operator] });
+  const entries = Array.from({ length: 16 }, (_, index) => [`Point ${index + 1}`, 0]);
+  await addPatrolPoints(operator, device, Object.fromEntries(entries));
+  await phone.launchSignedIn(operator);
+  await openLiveView(phone, 'Yard');
+
+  await tapButton(page, 'Add point');
+
+  await expect(page.getByText('A camera can have at most 16 patrol points.')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('the tour switch says when the patrol points did not load', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  await server.addCamera({ name: 'Yard', users: [operator] });
+  await page.route('**/presets', (route) => route.fulfill(INTERNAL_ERROR_REPLY));
+  await phone.launchSignedIn(operator);
+  await openLiveView(phone, 'Yard');
+
+  await expect(page.getByText("Couldn't load the patrol points")).toBeVisible();
 });

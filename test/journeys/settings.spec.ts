@@ -116,3 +116,48 @@ test('deleting a device closes its screens, even with unsaved edits', async ({
   await expect(page.getByText('No devices on your account.')).toBeVisible();
   expect((await operator.api.get('/devices')).body.items).toEqual([]);
 });
+
+test('settings that the device does not support are hidden', async ({
+  server,
+  manager,
+  phone,
+  page,
+}) => {
+  const features = { flip: false, nightMode: false, motion: false };
+  await server.addCamera({ name: 'Gate', users: [manager], features });
+  await phone.launchSignedIn(manager);
+  await openDeviceSettings(phone, 'Gate');
+
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    'General',
+    'Image',
+    'Working hours',
+    'Firmware',
+  ]);
+  await expect(page.getByText(/^(Flip|Night mode|Update firmware)$/)).toHaveCount(0);
+});
+
+test('working hours that overlap are refused', async ({ server, manager, phone, page }) => {
+  await server.addCamera({ name: 'Gate', users: [manager] });
+  await phone.launchSignedIn(manager);
+  await openDeviceSettings(phone, 'Gate');
+  await page.getByRole('button', { name: 'Add hours' }).tap();
+  await page.getByRole('button', { name: 'Done' }).tap();
+
+  await page.getByRole('button', { name: 'Add hours' }).tap();
+
+  await expect(page.getByText('These hours overlap others')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Done' })).toBeHidden();
+});
+
+test('an idle timeout below 30 s is not saved', async ({ server, manager, phone, page }) => {
+  const { path } = await addBatteryCamera(server, [manager]);
+  await phone.launchSignedIn(manager);
+  await openDeviceSettings(phone, 'Garden');
+
+  await page.getByLabel('Idle timeout').fill('29');
+  await page.getByRole('button', { name: 'Save' }).tap();
+
+  await expect(page.getByText('Enter a whole number from 30 to 3600.')).toBeVisible();
+  expect((await manager.api.get(`${path}/settings`)).body.sleepIdleSec).toBe(60);
+});
