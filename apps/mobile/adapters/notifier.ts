@@ -8,6 +8,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { NotificationText, Notifier } from '../src/platform';
+import { runInBackground } from '../src/services/appLog';
 import { prepareAndroidOptions } from './notificationOptions';
 
 const ALARM_ID_PREFIX = 'alarm';
@@ -45,7 +46,10 @@ export function registerNotificationListeners(): void {
   notifee.onBackgroundEvent(handleEvent);
   // iOS delivers the tap that launched the app as a foreground event.
   if (Platform.OS === 'android') {
-    void notifee.getInitialNotification().then((initial) => handlePress(initial?.notification));
+    runInBackground(
+      'Reading the initial notification',
+      notifee.getInitialNotification().then((initial) => handlePress(initial?.notification)),
+    );
   }
 }
 

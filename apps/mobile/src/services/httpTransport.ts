@@ -7,8 +7,9 @@ import {
   type QueryInput,
   type ResponseBody,
 } from '@tiltwatch/contracts';
-import axios, { AxiosError, type AxiosResponse } from 'axios';
+import axios, { type AxiosError, type AxiosResponse } from 'axios';
 import { RequestError, type RequestErrorCode } from './requestError';
+import { classifyTransportError } from './transportError';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -39,16 +40,6 @@ const httpClient = axios.create({
   withXSRFToken: false,
   transitional: { clarifyTimeoutError: true },
 });
-
-function classifyTransportError(error: AxiosError): RequestErrorCode {
-  if (error.code === AxiosError.ERR_CANCELED) return 'cancelled';
-  if (error.code === AxiosError.ETIMEDOUT) return 'timeout';
-  // React Native's XMLHttpRequest puts the operating system's error text in `response`.
-  const nativeMessage = String((error.request as XMLHttpRequest | undefined)?.response);
-  return /certificate|certpath|not verified/i.test(nativeMessage)
-    ? 'untrusted_certificate'
-    : 'unreachable';
-}
 
 function classifyErrorReply({ status, data }: AxiosResponse<unknown>): RequestErrorCode {
   const errorBody = errorBodySchema.safeParse(data);

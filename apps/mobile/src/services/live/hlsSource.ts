@@ -1,4 +1,5 @@
 import axios, { AxiosError } from 'axios';
+import { classifyTransportError } from '../transportError';
 import type { PlayVideo } from './videoSource';
 
 const AUDIO_CODEC = /CODECS="[^"]*(mp4a|opus)/i;
@@ -16,7 +17,7 @@ async function waitForPlaylist(url: string, signal: AbortSignal): Promise<string
     });
     return response.data;
   } catch (error) {
-    if (error instanceof AxiosError && error.code === AxiosError.ETIMEDOUT)
+    if (error instanceof AxiosError && classifyTransportError(error) === 'timeout')
       return waitForPlaylist(url, signal);
     throw error;
   }

@@ -1,0 +1,4 @@
+// Import this before axios, which chooses its adapter as it loads.
+import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
+
+globalThis.XMLHttpRequest = XMLHttpRequest;
