@@ -27,7 +27,7 @@ export const presetSchema = z.object({
   dwellSec: dwellSecSchema,
   lost: z.boolean().describe('The camera no longer has this position. Tours skip it.'),
   thumbnailUrl: relativeUrlSchema.nullable(),
-  savedAt: timestampSchema.describe('When the position and thumbnail were last saved.'),
+  savedAt: timestampSchema.describe('When the position or its thumbnail was last saved.'),
 });
 export type Preset = z.infer<typeof presetSchema>;
 

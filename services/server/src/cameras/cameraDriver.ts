@@ -49,6 +49,12 @@ export interface PtzStatus {
   moving: boolean | null;
 }
 
+export interface CameraPreset {
+  token: string;
+  /** Whether its name came from `savePreset`. Always false on a camera that keeps no names. */
+  hasGeneratedName: boolean;
+}
+
 /** A field that the camera does not support is absent. */
 export interface CameraSettings {
   resolution?: string;
@@ -143,8 +149,8 @@ export interface CameraDriver {
   getPtzStatus(): Promise<PtzStatus>;
   /** Saves the position, over `token` if one is given. Returns the token that the camera chose. */
   savePreset(token: string | null): Promise<string>;
-  /** Lists the presets that still have a name from `savePreset`: none, if the camera keeps no names. */
-  listOwnPresetTokens(): Promise<string[]>;
+  /** Returns none if the camera refuses to list them. Some cameras also list their empty slots. */
+  listPresets(): Promise<CameraPreset[]>;
   /** Resolves once the camera has accepted the command, which is before it arrives. */
   goToPreset(token: string): Promise<void>;
 

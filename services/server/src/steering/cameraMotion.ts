@@ -7,6 +7,17 @@ import { calculateVelocity } from './velocity';
 
 const ARRIVAL_TIMEOUT_MS = 15_000;
 
+interface MotionHost {
+  verifySlot(token: string): Promise<void>;
+  onMotionChange(isMoving: boolean): void;
+}
+
+interface TravelListener {
+  /** The camera has accepted the command, or a newer motion has replaced it. */
+  onDeparture(): void;
+  onArrival(signal: AbortSignal): void;
+}
+
 /** Carries out one motion at a time: each move, stop or travel replaces the one before it. */
 export class CameraMotion {
   private readonly motor: MotorQueue;
@@ -23,7 +34,7 @@ export class CameraMotion {
   constructor(
     private readonly getDriver: () => PtzDriver,
     private readonly clock: Clock,
-    private readonly onMotionChange: (isMoving: boolean) => void,
+    private readonly host: MotionHost,
   ) {
     this.motor = new MotorQueue(getDriver, clock);
   }
@@ -48,13 +59,15 @@ export class CameraMotion {
     }
   }
 
-  /** Calls `onDeparture` once the camera has accepted the command. Resolves on arrival, or when replaced. */
-  async travelToPreset(token: string, onDeparture: () => void): Promise<void> {
+  /** Resolves on arrival, or when replaced. */
+  async travelToPreset(token: string, listener: TravelListener): Promise<void> {
     const signal = this.replaceMotion();
     this.setMoving(true);
     try {
-      await this.motor.goToPreset(token);
-      onDeparture();
+      await this.motor.endMove();
+      await this.host.verifySlot(token);
+      if (!signal.aborted) await this.motor.goToPreset(token);
+      listener.onDeparture();
       const status = await waitUntilSettled(
         this.getDriver(),
         this.clock,
@@ -62,6 +75,7 @@ export class CameraMotion {
         signal,
       );
       this.zoomLevel = status.zoomLevel ?? this.zoomLevel;
+      if (!signal.aborted) listener.onArrival(signal);
     } finally {
       if (!signal.aborted) this.setMoving(false);
     }
@@ -81,6 +95,6 @@ export class CameraMotion {
   private setMoving(isMoving: boolean): void {
     if (isMoving === this.isMoving) return;
     this.isMoving = isMoving;
-    this.onMotionChange(isMoving);
+    this.host.onMotionChange(isMoving);
   }
 }

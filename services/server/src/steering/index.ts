@@ -1,6 +1,6 @@
 import type { SteeringSettings } from '@tiltwatch/contracts';
 import type { ServerContext } from '../serverContext';
-import { listAllPresets } from './presetQueries';
+import { getNameKeepingDeviceIds, listAllPresets } from './presetQueries';
 import { addPresetRoutes } from './presetRoutes';
 import { getAllSteeringSettings, getAllTours, type TourRecord } from './steeringQueries';
 import { addSteeringRoutes } from './steeringRoutes';
@@ -17,10 +17,11 @@ const STOPPED_TOUR: TourRecord = { running: false, currentPresetId: null, lastSt
 export async function startSteering(context: ServerContext): Promise<void> {
   const { database, cameras, events, tasks } = context;
   // Only this server writes these tables, so one read at start-up is enough.
-  const [presets, tours, settings] = await Promise.all([
+  const [presets, tours, settings, nameKeepingIds] = await Promise.all([
     listAllPresets(database),
     getAllTours(database),
     getAllSteeringSettings(database),
+    getNameKeepingDeviceIds(database),
   ]);
 
   const getWorker = cameras.startWorkers((camera) =>
@@ -28,6 +29,7 @@ export async function startSteering(context: ServerContext): Promise<void> {
       presets: presets.filter(({ deviceId }) => deviceId === camera.id),
       tour: tours.get(camera.id) ?? STOPPED_TOUR,
       settings: settings.get(camera.id) ?? DEFAULT_SETTINGS,
+      keepsPresetNames: nameKeepingIds.has(camera.id),
     }),
   );
   events.on('feed.steeringFollowed', (sessionId, deviceId) => {

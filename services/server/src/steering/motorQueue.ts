@@ -49,6 +49,12 @@ export class MotorQueue {
     return this.enqueueCommand({ kind: 'stop' });
   }
 
+  /** Like `stopMotor`, but sends nothing to a camera that is known to have no move in force. */
+  async endMove(): Promise<void> {
+    if (this.needsStop) await this.stopMotor();
+  }
+
+  /** Call `endMove` first: a camera that refuses the preset would go on with its move. */
   goToPreset(token: string): Promise<void> {
     return this.enqueueCommand({ kind: 'goTo', token });
   }
@@ -81,9 +87,7 @@ export class MotorQueue {
       case 'move':
         return this.sendMove(command);
       case 'goTo':
-        if (this.needsStop) await this.sendStop();
-        if (command === this.newestCommand) await this.getDriver().goToPreset(command.token);
-        return;
+        return this.getDriver().goToPreset(command.token);
       case 'stop':
         await this.sendStop();
         // A move that timed out can still reach the camera after this stop.

@@ -5,7 +5,7 @@ import type { ImageKey } from '../runtime/imageStore';
 import type { CoreServices } from '../serverContext';
 import { readPtzStatus, waitUntilSettled } from './arrival';
 import type { PresetRecord } from './presetQueries';
-import { probeNameSupport, saveToSlot } from './presetSlots';
+import type { PresetSlots } from './presetSlots';
 
 const SETTLE_TIMEOUT_MS = 5000;
 const THUMBNAIL_WIDTH = 320;
@@ -18,31 +18,30 @@ export function getPresetThumbnailKey({
 }
 
 async function saveWhenSettled(
-  { database, clock }: CoreServices,
+  { clock }: CoreServices,
   camera: Camera,
+  slots: PresetSlots,
   pointToken: string | null,
 ): Promise<string> {
   try {
     const { moving } = await readPtzStatus(camera.driver);
-    if (moving === false) return await saveToSlot(database, camera, pointToken);
+    if (moving === false) return await slots.saveToSlot(pointToken);
   } catch (error) {
     if (!isCameraError(error, 'busy')) throw error;
   }
   await waitUntilSettled(camera.driver, clock, SETTLE_TIMEOUT_MS, camera.tasks.signal);
-  return saveToSlot(database, camera, pointToken);
+  return slots.saveToSlot(pointToken);
 }
 
 /** Returns whether it succeeded. A point is still useful without its picture. */
-async function saveThumbnail(
+export async function savePresetThumbnail(
   { images }: CoreServices,
   camera: Camera,
   presetId: string,
+  signal = camera.tasks.signal,
 ): Promise<boolean> {
   try {
-    const thumbnail = await resizeJpeg(
-      await camera.driver.takeSnapshot(camera.tasks.signal),
-      THUMBNAIL_WIDTH,
-    );
+    const thumbnail = await resizeJpeg(await camera.driver.takeSnapshot(signal), THUMBNAIL_WIDTH);
     await images.writeImage(
       getPresetThumbnailKey({ id: presetId, deviceId: camera.id }),
       thumbnail,
@@ -58,10 +57,12 @@ async function saveThumbnail(
 export async function capturePosition(
   services: CoreServices,
   camera: Camera,
+  slots: PresetSlots,
   preset: Pick<PresetRecord, 'id' | 'cameraToken'>,
 ) {
-  const cameraToken = await saveWhenSettled(services, camera, preset.cameraToken);
-  const hasThumbnail = camera.hasSnapshots && (await saveThumbnail(services, camera, preset.id));
-  await probeNameSupport(services.database, camera, cameraToken);
+  const cameraToken = await saveWhenSettled(services, camera, slots, preset.cameraToken);
+  const hasThumbnail =
+    camera.hasSnapshots && (await savePresetThumbnail(services, camera, preset.id));
+  await slots.probeNameSupport(cameraToken);
   return { cameraToken, hasThumbnail, savedAt: new Date(services.clock.now()) };
 }

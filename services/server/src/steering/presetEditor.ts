@@ -4,8 +4,9 @@ import pLimit from 'p-limit';
 import type { Camera } from '../devices/camera';
 import { ApiError } from '../http/apiError';
 import type { CoreServices } from '../serverContext';
-import { capturePosition, getPresetThumbnailKey } from './positionCapture';
-import { replacePresets, type PresetRecord } from './presetQueries';
+import { capturePosition, getPresetThumbnailKey, savePresetThumbnail } from './positionCapture';
+import { isSavedBeforeScan, replacePresets, type PresetRecord } from './presetQueries';
+import type { PresetSlots } from './presetSlots';
 import type { SteeringController } from './steeringController';
 
 type PresetFields = Pick<Preset, 'kind' | 'name' | 'dwellSec'>;
@@ -37,6 +38,7 @@ function renumberPresets(presets: PresetRecord[]): PresetRecord[] {
 export function createPresetEditor(
   services: CoreServices,
   camera: Camera,
+  slots: PresetSlots,
   controller: SteeringController,
 ) {
   const { database, images, events } = services;
@@ -87,13 +89,13 @@ export function createPresetEditor(
     return storePreset({
       ...identity,
       ...fields,
-      ...(await capturePosition(services, camera, identity)),
+      ...(await capturePosition(services, camera, slots, identity)),
     });
   }
 
   async function savePosition(presetId: string): Promise<Preset> {
     const preset = requirePreset(presetId);
-    return storePreset({ ...preset, ...(await capturePosition(services, camera, preset)) });
+    return storePreset({ ...preset, ...(await capturePosition(services, camera, slots, preset)) });
   }
 
   async function reorderPresets(presetIds: string[]): Promise<Preset[]> {
@@ -107,12 +109,20 @@ export function createPresetEditor(
     await images.deleteImage(getPresetThumbnailKey(preset));
   }
 
-  async function markPresetLost({ id, savedAt }: PresetRecord): Promise<void> {
-    // The point may have been deleted or saved again since the camera refused it.
-    const preset = controller
-      .getPresets()
-      .find((other) => other.id === id && other.savedAt === savedAt);
+  /** Returns undefined if the point was deleted or saved again after the camera was sent to it. */
+  function findVisitedPreset({ id, savedAt }: PresetRecord): PresetRecord | undefined {
+    return controller.getPresets().find((other) => other.id === id && other.savedAt === savedAt);
+  }
+
+  async function markPresetLost(visitedPreset: PresetRecord): Promise<void> {
+    const preset = findVisitedPreset(visitedPreset);
     if (preset) await storePreset({ ...preset, cameraToken: null });
+  }
+
+  async function replaceThumbnail(visitedPreset: PresetRecord, signal: AbortSignal): Promise<void> {
+    const preset = findVisitedPreset(visitedPreset);
+    if (preset && (await savePresetThumbnail(services, camera, preset.id, signal)))
+      await storePreset({ ...preset, savedAt: new Date(services.clock.now()) });
   }
 
   return {
@@ -125,6 +135,12 @@ export function createPresetEditor(
     reorderPresets: (presetIds: string[]) => runExclusively(reorderPresets, presetIds),
     deletePreset: (presetId: string) => runExclusively(deletePreset, presetId),
     markPresetLost: (preset: PresetRecord) => runExclusively(markPresetLost, preset),
+
+    /** Call it while the camera is at the preset. `signal` must abort when the camera leaves. */
+    async replaceHiddenThumbnail(preset: PresetRecord, signal: AbortSignal): Promise<void> {
+      if (preset.hasThumbnail && (await isSavedBeforeScan(database, preset)))
+        await runExclusively(replaceThumbnail, preset, signal);
+    },
   };
 }
 

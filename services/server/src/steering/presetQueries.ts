@@ -70,12 +70,12 @@ export async function deleteFreeTokens(
   );
 }
 
-export async function keepsPresetNames(database: Queryable, deviceId: string): Promise<boolean> {
-  const row = await database.queryRow(
-    'SELECT FROM preset_name_support WHERE device_id = $1 AND keeps_names',
-    [deviceId],
+/** Returns the ids of the devices whose camera keeps preset names. */
+export async function getNameKeepingDeviceIds(database: Queryable): Promise<Set<string>> {
+  const rows = await database.queryRows<{ id: string }>(
+    'SELECT device_id AS id FROM preset_name_support WHERE keeps_names',
   );
-  return row !== null;
+  return new Set(rows.map(({ id }) => id));
 }
 
 export async function savePresetNameSupport(
@@ -88,4 +88,16 @@ export async function savePresetNameSupport(
      ON CONFLICT (device_id) DO UPDATE SET keeps_names = $2`,
     [deviceId, keepsNames],
   );
+}
+
+/** Whether a user of the device sees its history only from after the preset was saved. */
+export async function isSavedBeforeScan(
+  database: Queryable,
+  { deviceId, savedAt }: PresetRecord,
+): Promise<boolean> {
+  const row = await database.queryRow(
+    'SELECT FROM device_assignments WHERE device_id = $1 AND history_from > $2',
+    [deviceId, savedAt],
+  );
+  return row !== null;
 }

@@ -15,7 +15,7 @@ import type { PresetRecord } from './presetQueries';
 import type { TourRecord } from './steeringQueries';
 import { Tour } from './tour';
 
-export interface SteeredCamera {
+interface SteeredCamera {
   readonly id: string;
   readonly driver: PtzDriver;
   readonly isOnline: boolean;
@@ -32,6 +32,10 @@ export interface SteeringListener {
   onSteeringChange(): void;
   onTourChange(): void;
   onMotionChange(isMoving: boolean): void;
+  /** Runs before each travel, and throws to prevent it. */
+  verifySlot(token: string): Promise<void>;
+  /** `signal` aborts when the camera next moves. */
+  onArrival(preset: PresetRecord, signal: AbortSignal): void;
   /** Must store the loss, and pass the new list to `setPresets`. */
   onPresetLost(preset: PresetRecord): Promise<void>;
   /** A command failed that no request was waiting for. */
@@ -61,7 +65,7 @@ export class SteeringController {
   ) {
     this.presets = stored.presets;
     this.settings = stored.settings;
-    this.motion = new CameraMotion(() => camera.driver, clock, listener.onMotionChange);
+    this.motion = new CameraMotion(() => camera.driver, clock, listener);
     this.holds = new HoldTracker(clock, {
       onHoldTimeout: () => this.stopInBackground(),
       onOwnerChange: listener.onSteeringChange,
@@ -165,7 +169,10 @@ export class SteeringController {
     onDeparture: () => void = () => undefined,
   ): Promise<void> {
     try {
-      await this.motion.travelToPreset(requireCameraToken(preset), onDeparture);
+      await this.motion.travelToPreset(requireCameraToken(preset), {
+        onDeparture,
+        onArrival: (signal) => this.listener.onArrival(preset, signal),
+      });
     } catch (error) {
       if (isCameraError(error, 'preset_missing')) await this.listener.onPresetLost(preset);
       throw error;

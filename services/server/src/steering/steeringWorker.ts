@@ -4,6 +4,7 @@ import type { Camera } from '../devices/camera';
 import { coalesceCalls } from '../runtime/coalesceCalls';
 import type { CoreServices } from '../serverContext';
 import { createPresetEditor, type PresetEditor } from './presetEditor';
+import { createPresetSlots } from './presetSlots';
 import {
   SteeringController,
   type SteeringListener,
@@ -15,10 +16,11 @@ import { saveSteeringSettings, saveTour } from './steeringQueries';
 export function createSteeringWorker(
   services: CoreServices,
   camera: Camera,
-  stored: StoredSteering,
+  stored: StoredSteering & { keepsPresetNames: boolean },
 ) {
   const { database, events, clock } = services;
   const runExclusively = pLimit(1);
+  const slots = createPresetSlots(services, camera, stored.keepsPresetNames);
   let newestTour = stored.tour;
   let savedTour = stored.tour;
 
@@ -57,12 +59,17 @@ export function createSteeringWorker(
       camera.updateActivity({ touring: tour.running });
     },
     onMotionChange: (isMoving) => events.emit('steering.motionChanged', camera.id, isMoving),
+    verifySlot: slots.verifySlot,
+    onArrival: (preset, signal) =>
+      camera.tasks.runTask('replace preset thumbnail', () =>
+        presets.replaceHiddenThumbnail(preset, signal),
+      ),
     onPresetLost: (preset) => presets.markPresetLost(preset),
     onCommandError: (error) =>
       camera.logger.warn({ reason: String(error) }, 'Steering command failed'),
   };
   const controller = new SteeringController(camera, clock, listener, stored);
-  const presets: PresetEditor = createPresetEditor(services, camera, controller);
+  const presets: PresetEditor = createPresetEditor(services, camera, slots, controller);
 
   async function updateSettings(change: Partial<SteeringSettings>) {
     const settings = { ...controller.getSteeringState().settings, ...change };

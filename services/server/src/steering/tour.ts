@@ -6,7 +6,7 @@ import type { TourRecord } from './steeringQueries';
 
 const RETRY_DELAY_MS = 2000;
 
-export type TourStopReason = NonNullable<TourState['lastStop']>['reason'];
+type TourStopReason = NonNullable<TourState['lastStop']>['reason'];
 
 interface TourHost {
   isOnline(): boolean;

@@ -9,7 +9,7 @@ import { subscribeToEvents } from './eventSubscription';
 import { createLazyValue } from './lazyValue';
 import { getStreamUri, requestKeyframe } from './mediaService';
 import { createMoveClient } from './moveClient';
-import { goToPreset, listOwnPresetTokens, savePreset } from './ptzPresets';
+import { goToPreset, listPresets, savePreset } from './ptzPresets';
 import { getPtzStatus } from './ptzService';
 import { createRelayOutputs } from './relayOutputs';
 import { createSnapshotClient } from './snapshotClient';
@@ -63,7 +63,7 @@ export function createOnvifDriver(connection: CameraConnection, clock: Clock): C
     ...createMoveClient(soap, runCommand, host, clock),
     getPtzStatus: () => runCommand(getPtzStatus),
     savePreset: (token) => runCommand(savePreset, token),
-    listOwnPresetTokens: () => runCommand(listOwnPresetTokens),
+    listPresets: () => runCommand(listPresets),
     goToPreset: (token) => runCommand(goToPreset, token),
 
     subscribeToEvents: () => runCommand(subscribeToEvents, outputs, clock),

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type { CameraPreset } from '../cameraDriver';
 import { CameraError } from '../cameraError';
 import { isStorableToken } from '../cameraText';
 import type { Discovery } from './discovery';
@@ -53,16 +54,14 @@ export async function savePreset(
   return savedToken;
 }
 
-export async function listOwnPresetTokens(
-  soap: SoapClient,
-  discovery: Discovery,
-): Promise<string[]> {
+export async function listPresets(soap: SoapClient, discovery: Discovery): Promise<CameraPreset[]> {
   const response = await ignoreRefusal(
     callPtzOperation(soap, discovery, 'GetPresets', {}, LARGE_REPLY_OPTIONS),
   );
-  return findElements(response, 'Preset')
-    .filter((preset) => GENERATED_NAME.test(findText(preset, 'Name') ?? ''))
-    .flatMap(({ attributes }) => attributes.token ?? []);
+  return findElements(response, 'Preset').map((preset) => ({
+    token: preset.attributes.token ?? '',
+    hasGeneratedName: GENERATED_NAME.test(findText(preset, 'Name') ?? ''),
+  }));
 }
 
 export async function goToPreset(

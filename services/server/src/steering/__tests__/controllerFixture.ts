@@ -6,12 +6,12 @@ import { SteeringController } from '../steeringController';
 
 export const ALICE = { id: 'alice-phone', userId: 'alice', username: 'Alice' };
 export const BOB = { id: 'bob-phone', userId: 'bob', username: 'Bob' };
-export const TRAVEL_MS = 1000;
+const TRAVEL_MS = 1000;
 /** Arrival is confirmed one status poll after the camera turns idle. */
 export const ARRIVAL_MS = TRAVEL_MS + 200;
 export const DWELL_MS = 5000;
 
-export interface CameraOutcome {
+interface CameraOutcome {
   latencyMs?: number;
   error?: CameraErrorKind;
 }
@@ -24,7 +24,7 @@ export function createPreset(id: string, kind = 'patrol') {
  * A controller on a driver that records its calls. With no sockets, the manual clock alone orders
  * events, so timings are exact. The API tests cover the real driver and the simulated camera.
  */
-export async function createControllerFixture({ settings = {}, tour = {} } = {}) {
+export async function createControllerFixture({ settings = {}, tour = {}, slotCheckMs = 0 } = {}) {
   const clock = createManualClock(0);
   const commands: { kind: string; atMs: number; velocity?: PtzVector; token?: string }[] = [];
   /** Each command consumes one. Without one, it succeeds at once. */
@@ -69,6 +69,8 @@ export async function createControllerFixture({ settings = {}, tour = {} } = {})
     onTourChange: ignoreEvent,
     onCommandError: ignoreEvent,
     onPresetLost: ignoreEvent,
+    onArrival: ignoreEvent,
+    verifySlot: () => slotCheckMs > 0 && sleep(clock, slotCheckMs),
     onMotionChange: (isMoving) => motionChanges.push(isMoving),
   };
   const controller = new SteeringController(camera, clock, listener, {

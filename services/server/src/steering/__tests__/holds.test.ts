@@ -148,6 +148,32 @@ describe('a slow or failing camera', () => {
   });
 });
 
+describe("while a point's slot is being checked", () => {
+  test('the hold that the point ended is already stopped', async () => {
+    const { clock, controller, sendMove, listKinds } = await createControllerFixture({
+      slotCheckMs: 300,
+    });
+    await sendMove();
+
+    void controller.goToPreset(ALICE, createPreset('A'));
+    await clock.advance(0);
+
+    expect(listKinds()).toEqual(['move', 'stop']);
+  });
+
+  test('a move cancels the travel', async () => {
+    const { clock, controller, sendMove, listKinds } = await createControllerFixture({
+      slotCheckMs: 300,
+    });
+    void controller.goToPreset(ALICE, createPreset('A'));
+
+    await sendMove();
+    await clock.advance(400);
+
+    expect(listKinds()).toEqual(['move']);
+  });
+});
+
 describe('velocity', () => {
   test('rises by half or more with each speed', async () => {
     const { sendMove, commands } = await createControllerFixture();

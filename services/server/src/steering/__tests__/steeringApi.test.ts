@@ -170,6 +170,19 @@ describe('presets', () => {
     expect((await api.get(preset.thumbnailUrl)).status).toBe(404);
   });
 
+  test('the first visit after a later scan gives the point a new thumbnail', async () => {
+    const { path, deviceId, pairingCode } = await server.addCamera({ users: [user] });
+    const { body: preset } = await api.post(`${path}/presets`, { kind: 'patrol', name: 'A' });
+    await api.delete(path);
+    await clock.advance(1);
+    await api.post('/devices', { code: pairingCode, name: 'Gate' });
+    await server.assignDevice(deviceId, await server.addUser());
+
+    await api.post(`${path}/presets/${preset.id}/goto`);
+
+    await pollWhileAdvancing(() => api.get(preset.thumbnailUrl)).toMatchObject({ status: 200 });
+  });
+
   test('a new home replaces the old one in its slot', async () => {
     const { camera, savePreset, listPresets } = await addCamera();
     await savePreset('Home', -0.5, 'home');
@@ -224,6 +237,38 @@ describe('presets', () => {
     camera.setPreset(FOREIGN_PRESET);
     await api.post(`${path}/presets/${id}/position`);
     expect(camera.getPresets()).toMatchObject([FOREIGN_PRESET, { token: '2' }]);
+  });
+
+  test("a point whose slot holds another client's preset is lost, and not visited", async () => {
+    const { camera, path, savePreset, listPresets } = await addCamera();
+    const { id } = await savePreset('A');
+    camera.setPreset(FOREIGN_PRESET);
+
+    await api.post(`${path}/presets/${id}/goto`);
+
+    expect(camera.getRequests('GotoPreset')).toEqual([]);
+    expect(await listPresets()).toMatchObject([{ lost: true }]);
+  });
+
+  test('a slot is checked again 30 s after the last check', async () => {
+    const { camera, path, savePreset } = await addCamera();
+    const goToPath = `${path}/presets/${(await savePreset('A')).id}/goto`;
+    await api.post(goToPath);
+    camera.setPreset(FOREIGN_PRESET);
+
+    await clock.advance(30_000);
+
+    await pollWhileAdvancing(() => api.post(goToPath)).toMatchObject({
+      body: { code: 'preset_lost' },
+    });
+    expect(camera.getRequests('GotoPreset')).toHaveLength(1);
+  });
+
+  test('a point is visited on a camera that keeps no preset names', async () => {
+    const { path, savePreset } = await addCamera({ quirks: { ignoresPresetNames: true } });
+    const { id } = await savePreset('A');
+
+    expect((await api.post(`${path}/presets/${id}/goto`)).status).toBe(204);
   });
 
   test('a slot is reused on a camera that keeps no preset names', async () => {
@@ -316,6 +361,17 @@ describe('a tour', () => {
       currentPresetId: points[2].id,
     });
     expect((await listPresets()).map(({ lost }) => lost)).toEqual([false, true, false]);
+  });
+
+  test('skips a slot that another client took while the server was stopped', async () => {
+    const { camera, points, getTour } = await addTouringCamera();
+
+    await server.restart(() => camera.setPreset({ ...FOREIGN_PRESET, token: '2' }));
+
+    await pollWhileAdvancing(getTour).toMatchObject({ currentPresetId: points[2].id });
+    expect(camera.getRequests('GotoPreset').map(({ presetToken }) => presetToken)).not.toContain(
+      '2',
+    );
   });
 
   test('outlives a server restart', async () => {
