@@ -33,14 +33,17 @@ async function addTouringCamera() {
 }
 
 /** Hands over to the production build, runs `useServer`, kills that process, and starts again. */
-function runUntilKilled(useServer: () => Promise<unknown>, beforeRestart = () => undefined) {
+function runUntilKilled(
+  useServer: () => Promise<unknown>,
+  beforeRestart = (): unknown => undefined,
+) {
   return server.restart(async () => {
     const serverProcess = await startServerProcess({
       ...server.environment,
       PORT: new URL(server.url).port,
     });
     await useServer().finally(serverProcess.kill);
-    beforeRestart();
+    await beforeRestart();
   });
 }
 
@@ -94,6 +97,27 @@ describe('after the server is killed', () => {
     );
     expect(new Set(alarms.map(({ capturing }) => capturing))).toEqual(new Set([false]));
     expect(new Set(frameReplies.map(({ status }) => status))).toEqual(new Set([200]));
+  });
+
+  test('during a PostgreSQL outage, its alarms are stored with their frames', async () => {
+    const { camera } = await addCamera();
+    await waitForSubscription(camera);
+    camera.clearRequests();
+
+    await runUntilKilled(async () => {
+      await expect.poll(() => camera.getRequests('CreatePullPointSubscription')).not.toEqual([]);
+      await server.testDatabase.refuseConnections();
+      triggerSensor(camera);
+      camera.clearRequests();
+      // One may be the thumbnail. A frame is on disk before the next is taken.
+      await expect.poll(() => camera.getRequests('Snapshot').length).toBeGreaterThan(2);
+    }, server.testDatabase.acceptConnections);
+
+    await expect
+      .poll(() => readBody('/alarms'))
+      .toMatchObject({
+        items: [{ type: 'sensor', frames: expect.arrayContaining([expect.anything()]) }],
+      });
   });
 
   test('during a firmware job, the job reaches its true result', async () => {

@@ -1,17 +1,43 @@
 import { randomUUID } from 'node:crypto';
 import type { AlarmType } from '@tiltwatch/contracts';
 import pLimit from 'p-limit';
+import { isConstraintViolation, type Queryable } from '../database/database';
 import type { Camera } from '../devices/camera';
 import type { CoreServices } from '../serverContext';
 import { notifyRegisteredSessions } from './alarmPublisher';
 import { insertAlarm, type NewAlarm } from './alarmQueries';
+import { openAlarmSpool, type AlarmSpool, type SpoolEntry } from './alarmSpool';
 import { convertToAlarm } from './convertToAlarm';
 import { createFrameRecorder } from './frameRecorder';
 import { retryTransientErrors } from './retryTransientErrors';
 
-export function createAlarmRecorder(services: CoreServices) {
-  const { clock, database, events } = services;
-  const frameRecorder = createFrameRecorder(services);
+/** Apps learn of these alarms when their feeds open, as of any that they missed. */
+async function insertLeftoverAlarms(database: Queryable, spool: AlarmSpool): Promise<void> {
+  for (const entry of spool.listLeftoverEntries('alarm')) {
+    // Only `storeAlarm` writes these entries.
+    const alarm = JSON.parse(String(await spool.readEntry(entry))) as NewAlarm;
+    try {
+      await insertAlarm(database, { ...alarm, occurredAt: entry.at, capturing: false });
+    } catch (error) {
+      const wasDeviceErased = isConstraintViolation(error, 'alarms_device_id_fkey');
+      if (!wasDeviceErased) throw error;
+    }
+    await spool.deleteEntry(entry);
+  }
+}
+
+/** Also stores the alarms and frames that an earlier server process left in the spool. */
+export async function startAlarmRecorder(services: CoreServices) {
+  const { clock, database, events, settings, tasks } = services;
+  const spool = await openAlarmSpool(settings.dataDirectory);
+  const frameRecorder = createFrameRecorder(services, spool);
+  await insertLeftoverAlarms(database, spool);
+  tasks.runTask('save leftover alarm frames', async () => {
+    for (const frame of spool.listLeftoverEntries('frame')) {
+      if (!tasks.signal.aborted) await frameRecorder.saveFrame(frame);
+    }
+  });
+
   // An acknowledgement is cumulative, so notifications must be sent in the order of their inserts.
   const runExclusively = pLimit(1);
 
@@ -24,6 +50,16 @@ export function createAlarmRecorder(services: CoreServices) {
       await retryTransientErrors(services, () => notifyRegisteredSessions(services, alarm));
   }
 
+  /** The insert does not wait for the spool, so that a slow or full disk delays no notification. */
+  async function storeAlarm(newAlarm: NewAlarm, camera: Camera): Promise<void> {
+    const entry: SpoolEntry = { kind: 'alarm', alarmId: newAlarm.id, at: newAlarm.occurredAt };
+    const spoolWrite = spool
+      .writeEntry(entry, JSON.stringify(newAlarm))
+      .catch((error: unknown) => camera.logger.warn({ err: error }, 'Spooling an alarm failed'));
+    await runExclusively(storeAndPublish, newAlarm, camera.record.name).finally(() => spoolWrite);
+    await spool.deleteEntry(entry);
+  }
+
   /** Resolves once the alarm and its frames are stored. */
   async function recordAlarm(camera: Camera, type: AlarmType): Promise<void> {
     const newAlarm: NewAlarm = {
@@ -34,7 +70,7 @@ export function createAlarmRecorder(services: CoreServices) {
       capturing: camera.hasSnapshots,
       shouldNotify: type === 'sensor' || camera.isWithinWorkingHours(),
     };
-    const alarmInsert = runExclusively(() => storeAndPublish(newAlarm, camera.record.name));
+    const alarmInsert = storeAlarm(newAlarm, camera);
     if (newAlarm.capturing) await frameRecorder.recordFrames(camera, newAlarm.id, alarmInsert);
     await alarmInsert;
   }
@@ -42,4 +78,4 @@ export function createAlarmRecorder(services: CoreServices) {
   return { recordAlarm };
 }
 
-export type AlarmRecorder = ReturnType<typeof createAlarmRecorder>;
+export type AlarmRecorder = Awaited<ReturnType<typeof startAlarmRecorder>>;

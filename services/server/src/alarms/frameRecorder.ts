@@ -5,48 +5,54 @@ import { savePhoto } from '../media/photoStore';
 import { sleep } from '../runtime/clock';
 import type { CoreServices } from '../serverContext';
 import { publishAlarmUpdate } from './alarmPublisher';
-import { finishCapture } from './alarmQueries';
+import { findAlarm, finishCapture } from './alarmQueries';
+import type { AlarmSpool, SpoolEntry } from './alarmSpool';
 import { retryTransientErrors } from './retryTransientErrors';
 
 const FRAME_COUNT = 5;
 const FRAME_INTERVAL_MS = 1000;
-/** Bounds the frames of all cameras that wait in memory while PostgreSQL is unavailable. */
-const MAX_BUFFERED_BYTES = 128 * 1024 * 1024;
 
-interface Frame {
-  jpeg: Buffer;
-  takenAt: Date;
-}
+export function createFrameRecorder(services: CoreServices, spool: AlarmSpool) {
+  const { clock, database, logger, tasks } = services;
 
-export function createFrameRecorder(services: CoreServices) {
-  const { clock, database } = services;
-  let bufferedBytes = 0;
-
-  /** Returns null if the snapshot fails or the buffer is full. */
-  async function takeFrame(camera: Camera): Promise<Frame | null> {
-    const takenAt = new Date(clock.now());
+  /** Returns null if it fails: an alarm stands without its frames, also when the disk is full. */
+  async function takeFrame(camera: Camera, alarmId: string): Promise<SpoolEntry | null> {
+    const frame: SpoolEntry = { kind: 'frame', alarmId, at: new Date(clock.now()) };
     const jpeg = await camera.ignoreCameraError('take alarm frame', () =>
       camera.driver.takeSnapshot(camera.tasks.signal),
     );
-    if (!jpeg || bufferedBytes + jpeg.length > MAX_BUFFERED_BYTES) return null;
-    bufferedBytes += jpeg.length;
-    return { jpeg, takenAt };
+    if (!jpeg) return null;
+    try {
+      await spool.writeEntry(frame, jpeg);
+      return frame;
+    } catch (error) {
+      logger.warn({ err: error, alarmId }, 'Spooling an alarm frame failed');
+      return null;
+    }
   }
 
-  /** Never rejects: an alarm stands without its frames, also when the disk is full. */
-  async function saveFrame(camera: Camera, alarmId: string, frame: Frame): Promise<void> {
+  /** Idempotent, because an earlier attempt may have committed before it was interrupted. */
+  async function insertFrame(frame: SpoolEntry): Promise<void> {
+    const { alarmId, at: takenAt } = frame;
+    const alarm = await findAlarm(database, alarmId);
+    if (!alarm || alarm.frames.some((other) => Date.parse(other.takenAt) === takenAt.getTime()))
+      return;
+    const jpeg = await spool.readEntry(frame);
+    await savePhoto(services, { deviceId: alarm.deviceId, alarmId, takenAt, jpeg });
+    await publishAlarmUpdate(services, alarmId);
+  }
+
+  async function saveFrame(frame: SpoolEntry): Promise<void> {
     try {
-      await retryTransientErrors(services, () =>
-        savePhoto(services, { deviceId: camera.id, alarmId, ...frame }),
-      );
-      await publishAlarmUpdate(services, alarmId);
+      await retryTransientErrors(services, () => insertFrame(frame));
     } catch (error) {
+      // The frame stays in the spool for the next start.
+      if (tasks.signal.aborted) return;
       const wasAlarmDeleted = isConstraintViolation(error, 'photos_alarm_id_fkey');
       if (!wasAlarmDeleted)
-        camera.logger.warn({ err: error, alarmId }, 'Saving an alarm frame failed');
-    } finally {
-      bufferedBytes -= frame.jpeg.length;
+        logger.warn({ err: error, alarmId: frame.alarmId }, 'Saving an alarm frame failed');
     }
+    await spool.deleteEntry(frame);
   }
 
   /** Takes the snapshots on schedule. Their writes queue behind `alarmInsert`, which may be delayed. */
@@ -64,8 +70,8 @@ export function createFrameRecorder(services: CoreServices) {
       const delayMs = startedAtMs + frameIndex * FRAME_INTERVAL_MS - clock.now();
       if (delayMs > 0) await sleep(clock, delayMs, signal);
       if (signal.aborted) break;
-      const frame = await takeFrame(camera);
-      if (frame) void enqueueWrite(() => saveFrame(camera, alarmId, frame));
+      const frame = await takeFrame(camera, alarmId);
+      if (frame) tasks.runTask('save alarm frame', () => enqueueWrite(saveFrame, frame));
     }
 
     await enqueueWrite(() =>
@@ -76,5 +82,5 @@ export function createFrameRecorder(services: CoreServices) {
     );
   }
 
-  return { recordFrames };
+  return { recordFrames, saveFrame };
 }

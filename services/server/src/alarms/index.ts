@@ -1,7 +1,7 @@
 import type { ServerContext } from '../serverContext';
 import { publishAlarmUpdate, sendMissedNotifications } from './alarmPublisher';
 import { finishAllCaptures } from './alarmQueries';
-import { createAlarmRecorder } from './alarmRecorder';
+import { startAlarmRecorder } from './alarmRecorder';
 import { addAlarmRoutes } from './alarmRoutes';
 import { createAlarmWorker } from './alarmWorker';
 import { addPushRoutes } from './pushRoutes';
@@ -11,7 +11,7 @@ export async function startAlarms(context: ServerContext): Promise<void> {
   // A server that was killed during an alarm left it capturing.
   await finishAllCaptures(database);
 
-  const recorder = createAlarmRecorder(context);
+  const recorder = await startAlarmRecorder(context);
   cameras.startWorkers((camera) => createAlarmWorker(context, recorder, camera));
   events.on('feed.opened', (session) =>
     tasks.retryTask('send missed notifications', () => sendMissedNotifications(context, session)),

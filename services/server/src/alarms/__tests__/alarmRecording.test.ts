@@ -3,8 +3,8 @@ import { afterAll, afterEach, expect, test } from 'vitest';
 import { startSimulatedBatteryCamera } from '../../../../../dev/cameras/reolink';
 import { seedAlarm, triggerSensor, waitForSubscription } from '../../../../../test/support/alarms';
 import { createManualClock } from '../../../../../test/support/manualClock';
+import { createMediaFixtures } from '../../../../../test/support/mediaFixtures';
 import { startTestServer } from '../../../../../test/support/testServer';
-import { connectClient } from '../../database/connectClient';
 import { SETTLING_TIME_MS } from '../motionDetector';
 
 const clock = createManualClock();
@@ -38,22 +38,6 @@ async function captureAllFrames() {
   return (await listAlarms())[0];
 }
 
-/** Affects only this file's database. */
-async function setDatabaseAvailable(isAvailable: boolean) {
-  const url = new URL(server.environment.DATABASE_URL);
-  const databaseName = url.pathname.slice(1);
-  url.pathname = '/postgres';
-  const client = await connectClient(url.href);
-  await client.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS ${isAvailable}`);
-  if (!isAvailable) {
-    await client.query(
-      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1',
-      [databaseName],
-    );
-  }
-  await client.end();
-}
-
 test("an alarm is announced at the server's time, before any frame", async () => {
   const { camera, deviceId } = await addSubscribedCamera();
   const feed = await user.api.openFeed();
@@ -73,6 +57,15 @@ test('five frames follow, one second apart', async () => {
   const alarm = await captureAllFrames();
   const offsetsMs = alarm.frames.map(({ at }) => Date.parse(at) - Date.parse(alarm.occurredAt));
   expect(offsetsMs).toEqual([0, 1000, 2000, 3000, 4000]);
+});
+
+test('a stored alarm leaves nothing in the spool', async () => {
+  const { camera } = await addSubscribedCamera();
+
+  camera.setMotion(true);
+  const alarm = await captureAllFrames();
+
+  await expect.poll(() => createMediaFixtures(server).listFiles(alarm.id)).toEqual([]);
 });
 
 test('an alarm stands when every snapshot fails', async () => {
@@ -161,12 +154,12 @@ test('deleting an alarm that is still capturing deletes its frames', async () =>
 test('an alarm raised while PostgreSQL is unavailable is stored when it returns', async () => {
   const { camera, path } = await addSubscribedCamera();
   await expect.poll(async () => (await user.api.get(path)).body.thumbnailUrl).not.toBeNull();
-  await setDatabaseAvailable(false);
+  await server.testDatabase.refuseConnections();
   camera.clearRequests();
   const occurredAt = new Date(clock.now()).toISOString();
   camera.setMotion(true);
   await expect.poll(() => camera.getRequests('Snapshot')).not.toEqual([]);
-  await setDatabaseAvailable(true);
+  await server.testDatabase.acceptConnections();
   await pollWhileAdvancing(listAlarms).toMatchObject([{ occurredAt, capturing: false }]);
   expect((await listAlarms())[0].frames[0].at).toBe(occurredAt);
 });
