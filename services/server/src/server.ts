@@ -30,11 +30,12 @@ const FEATURES: ((context: ServerContext) => Promise<void> | void)[] = [
   startDevices,
   startFeed,
   startLive,
+  // Before steering, so that the motion detectors see a resumed tour's first move.
+  startAlarms,
   startSteering,
   startControls,
   startMaintenance,
   startMedia,
-  startAlarms,
 ];
 
 export interface ServerOptions {

@@ -106,6 +106,19 @@ test('motion that continues after steering raises an alarm once the camera has s
   expect(Date.parse(alarm.occurredAt)).toBeGreaterThanOrEqual(stoppedAtMs + SETTLING_TIME_MS);
 });
 
+test('a tour that resumes at start-up suppresses motion from its first step', async () => {
+  const { camera, path } = await addSubscribedCamera({ features: { snapshots: false } });
+  for (const name of ['A', 'B']) await user.api.post(`${path}/presets`, { kind: 'patrol', name });
+  await user.api.post(`${path}/tour`, { running: true });
+  await server.restart(camera.clearRequests);
+  await expect.poll(() => camera.getRequests('CreatePullPointSubscription')).not.toEqual([]);
+
+  camera.setMotion(true);
+  triggerSensor(camera);
+
+  await expect.poll(listAlarms).toMatchObject([{ type: 'sensor' }]);
+});
+
 test('alarms resume after the camera reboots', async () => {
   const { camera } = await addSubscribedCamera();
   camera.reboot(500);
