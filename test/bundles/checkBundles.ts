@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildAppBundle } from './appBundle';
@@ -8,7 +8,6 @@ import { findDevelopmentSources } from './sourceMaps';
 
 const MAX_BYTECODE_BYTES = 6_000_000;
 const PLATFORMS: Platform[] = ['android', 'ios'];
-const SERVER_ENTRY_NAMES = ['main', 'admin/main'];
 
 function formatSize(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
@@ -33,7 +32,7 @@ function checkAppBundle(platform: Platform, outputDirectory: string): void {
   if (bytecodeBytes > MAX_BYTECODE_BYTES) {
     reportFailure(`${platform}: bytecode exceeds ${formatSize(MAX_BYTECODE_BYTES)}`);
   }
-  for (const source of findDevelopmentSources(sourceMapPath, 'apps/mobile/index.js')) {
+  for (const source of findDevelopmentSources([sourceMapPath], 'apps/mobile/index.js')) {
     reportFailure(`${platform}: the bundle contains ${source}`);
   }
 }
@@ -50,14 +49,14 @@ function checkCodegen(outputDirectory: string): void {
 
 function checkServerBuild(): void {
   runCommand('npm', ['run', 'build'], ROOT_DIRECTORY);
-  for (const entryName of SERVER_ENTRY_NAMES) {
-    const bundlePath = path.join(ROOT_DIRECTORY, `services/server/dist/${entryName}.js`);
-    const entryPath = `services/server/src/${entryName}.ts`;
-    console.log(`server: ${entryName}.js is ${formatSize(statSync(bundlePath).size)}`);
-    for (const source of findDevelopmentSources(`${bundlePath}.map`, entryPath)) {
-      reportFailure(`server: ${entryName}.js contains ${source}`);
-    }
+  const buildDirectory = path.join(ROOT_DIRECTORY, 'services/server/dist');
+  const sourceMapPaths = readdirSync(buildDirectory, { recursive: true, encoding: 'utf8' })
+    .filter((fileName) => fileName.endsWith('.map'))
+    .map((fileName) => path.join(buildDirectory, fileName));
+  for (const source of findDevelopmentSources(sourceMapPaths, 'services/server/src/main.ts')) {
+    reportFailure(`server: the build contains ${source}`);
   }
+  console.log(`server: checked ${sourceMapPaths.length} files`);
 }
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'tiltwatch-bundles-'));

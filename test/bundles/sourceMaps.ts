@@ -17,10 +17,10 @@ function readSources(sourceMapPath: string): string[] {
 }
 
 /** `entryPath` must be among the sources, so that a change of path format cannot pass unnoticed. */
-export function findDevelopmentSources(sourceMapPath: string, entryPath: string): string[] {
-  const sources = readSources(sourceMapPath);
+export function findDevelopmentSources(sourceMapPaths: string[], entryPath: string): string[] {
+  const sources = sourceMapPaths.flatMap(readSources);
   if (!sources.includes(entryPath)) {
-    throw new Error(`Source map ${sourceMapPath} does not list its entry point ${entryPath}`);
+    throw new Error(`No source map lists the entry point ${entryPath}`);
   }
   return sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
 }

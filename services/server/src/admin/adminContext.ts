@@ -21,9 +21,14 @@ export interface CommandResult {
   hasFailed?: boolean;
 }
 
+export type AdminCommand<Args extends unknown[]> = (
+  context: AdminContext,
+  ...args: Args
+) => Promise<CommandResult>;
+
 /** Wraps a command as a Commander action, which receives the arguments and then the options. */
 export type CreateAction = <Args extends unknown[]>(
-  runCommand: (context: AdminContext, ...args: Args) => Promise<CommandResult>,
+  runCommand: AdminCommand<Args>,
 ) => (...args: Args) => Promise<void>;
 
 export async function openAdminContext(

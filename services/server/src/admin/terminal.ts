@@ -1,7 +1,6 @@
 import { createInterface } from 'node:readline';
 import type { Readable, Writable } from 'node:stream';
-import promptForPassword from '@inquirer/password';
-import Table from 'cli-table3';
+import getTextWidth from 'string-width';
 import { AdminError } from './adminError';
 
 /** Results go to `stdout`. Prompts and errors go to `stderr`, so that `--json` output stays parsable. */
@@ -24,6 +23,7 @@ async function readLine({ stdin }: Terminal): Promise<string> {
 /** Prompts on a terminal, and otherwise reads the first line of standard input. */
 export async function readPassword(terminal: Terminal, message: string): Promise<string> {
   if (!terminal.stdin.isTTY) return readLine(terminal);
+  const { default: promptForPassword } = await import('@inquirer/password');
   // Ctrl+D closes the prompt's readline, which pauses `stdin` but leaves the prompt pending.
   const controller = new AbortController();
   terminal.stdin.once('pause', () => controller.abort());
@@ -41,7 +41,18 @@ export async function askForConfirmation(terminal: Terminal, question: string): 
 }
 
 export function formatTable(headings: string[], rows: string[][]): string {
-  const table = new Table({ head: headings, style: { head: [], border: [], compact: true } });
-  table.push(...rows);
-  return table.toString();
+  const lines = [headings, ...rows].map((row) =>
+    row.map((text) => ({ text, width: getTextWidth(text) })),
+  );
+  const columnWidths = headings.map((_heading, index) =>
+    Math.max(...lines.map((cells) => cells[index]?.width ?? 0)),
+  );
+  return lines
+    .map((cells) =>
+      cells
+        .map(({ text, width }, index) => text + ' '.repeat((columnWidths[index] ?? width) - width))
+        .join('  ')
+        .trimEnd(),
+    )
+    .join('\n');
 }

@@ -1,6 +1,7 @@
+import { readdir } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { runner } from 'node-pg-migrate';
+import { isDeepStrictEqual } from 'node:util';
 import type pg from 'pg';
 import { ConfigurationError } from '../runtime/configurationError';
 import type { Secrets } from '../runtime/secrets';
@@ -9,7 +10,21 @@ import { connectClient } from './connectClient';
 const packagePath = createRequire(import.meta.url).resolve('@tiltwatch/server/package.json');
 const MIGRATIONS_DIRECTORY = path.join(path.dirname(packagePath), 'migrations');
 
+async function isSchemaCurrent(client: pg.Client): Promise<boolean> {
+  const fileNames = (await readdir(MIGRATIONS_DIRECTORY)).sort();
+  // It fails in a new database. The runner reports any other cause.
+  const applied = await client
+    .query<{ name: string }>('SELECT name FROM migrations ORDER BY id')
+    .catch(() => null);
+  return isDeepStrictEqual(
+    applied?.rows.map(({ name }) => `${name}.sql`),
+    fileNames,
+  );
+}
+
 async function runMigrations(client: pg.Client): Promise<void> {
+  // Loaded on demand, because it takes longer to load than an admin command takes to run.
+  const { runner } = await import('node-pg-migrate');
   try {
     await runner({
       dbClient: client,
@@ -46,7 +61,7 @@ async function verifySecret(client: pg.Client, secrets: Secrets): Promise<void> 
 export async function prepareDatabase(databaseUrl: string, secrets: Secrets): Promise<void> {
   const client = await connectClient(databaseUrl);
   try {
-    await runMigrations(client);
+    if (!(await isSchemaCurrent(client))) await runMigrations(client);
     await verifySecret(client, secrets);
   } finally {
     await client.end();

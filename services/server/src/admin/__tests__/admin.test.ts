@@ -12,6 +12,7 @@ import { runAdminCommand } from '../../../../../test/support/adminCommand';
 import { createApiClient } from '../../../../../test/support/apiClient';
 import { startTestServer } from '../../../../../test/support/testServer';
 import { EXIT_CODES } from '../adminError';
+import { formatTable } from '../terminal';
 
 const server = await startTestServer();
 afterEach(() => server.removeDevices());
@@ -185,6 +186,10 @@ describe('device set', () => {
       'matches 2 devices',
     );
   });
+});
+
+test('a table aligns wide characters', () => {
+  expect(formatTable(['Name', 'Id'], [['正門前', '1']])).toBe('Name    Id\n正門前  1');
 });
 
 test('device check names the part that fails', async () => {
