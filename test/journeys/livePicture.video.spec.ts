@@ -85,10 +85,12 @@ test.describe('while WebRTC plays', () => {
     await expect.poll(readPan).toBeCloseTo(camera.getPosition().pan, 2);
   });
 
-  webRtcTest("the camera's sound plays once unmuted", async ({ page }) => {
+  webRtcTest("the camera's sound plays only while unmuted", async ({ page }) => {
     await expect(page.locator('video')).toHaveJSProperty('muted', true);
     await page.getByLabel('Unmute').tap();
     await expect(page.locator('video')).toHaveJSProperty('muted', false);
+    await page.getByLabel('Mute', { exact: true }).tap();
+    await expect(page.locator('video')).toHaveJSProperty('muted', true);
   });
 
   webRtcTest('full screen and rotation keep the same player', async ({ phone, page }) => {

@@ -139,7 +139,7 @@ test('Account shows a denied permission until it is granted in Settings', async 
   await phone.updateState({ permissionAnswer: 'denied' });
   await phone.launchSignedIn(operator);
   await phone.openTab('Account');
-  await expect(page.getByText('Notifications are blocked')).toBeVisible();
+  await expect(page.getByText('Notifications are off')).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Open Settings' }).tap();
@@ -147,7 +147,7 @@ test('Account shows a denied permission until it is granted in Settings', async 
   await phone.setPermission('notifications', 'granted');
   await phone.bringAppToForeground();
 
-  await expect(page.getByText('Notifications are blocked')).toBeHidden();
+  await expect(page.getByText('Notifications are off')).toBeHidden();
 });
 
 test('without a background service, Account says that alarms need the app open', async ({

@@ -6,8 +6,13 @@ import { useIsOffline } from '../hooks/useIsOffline';
 import { feedStore } from '../services/eventFeed';
 import { Banner } from './ui';
 
+interface ConnectionBannerProps {
+  /** Shows the title alone. */
+  compact?: boolean;
+}
+
 /** Says when the app is offline, or when the server answers but its event feed does not. */
-export function ConnectionBanner() {
+export function ConnectionBanner({ compact }: ConnectionBannerProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isFeedDown = useStore(feedStore, (state) => state.isDown);
@@ -18,7 +23,7 @@ export function ConnectionBanner() {
         tone="warning"
         icon={WifiOff}
         title={t('offline.title')}
-        message={t('offline.message')}
+        message={compact ? undefined : t('offline.message')}
       />
     );
   if (isFeedDown)
@@ -27,7 +32,7 @@ export function ConnectionBanner() {
         tone="warning"
         icon={BellOff}
         title={t('feedDown.title')}
-        message={t('feedDown.message')}
+        message={compact ? undefined : t('feedDown.message')}
       />
     );
   return null;

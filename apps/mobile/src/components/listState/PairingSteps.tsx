@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   steps: { gap: spacing.md },
   horizontalSteps: { flexDirection: 'row', alignItems: 'flex-start' },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
+  fill: { flexGrow: 1, flexShrink: 1 },
   badge: {
     width: BADGE_SIZE,
     height: BADGE_SIZE,

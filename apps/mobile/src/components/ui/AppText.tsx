@@ -1,6 +1,8 @@
 import { colors, typography, type TextVariant } from '@tiltwatch/design-tokens';
+import { useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 import type { Surface } from './surface';
 
 type TextTone = 'default' | 'secondary' | 'primary' | 'good' | 'warning' | 'danger';
@@ -39,10 +41,12 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
+  const maxFontScale = useContext(MaxFontScaleContext);
   const color = TEXT_COLORS[surface][tone];
 
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[typography[variant], { color }, centered && styles.centered, style]}
     />

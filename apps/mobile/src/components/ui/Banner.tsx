@@ -41,7 +41,7 @@ export function Banner({
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: background }]}
     >
-      <View aria-hidden>
+      <View aria-hidden style={styles.icon}>
         <Icon size={sizes.icon} color={foreground} />
       </View>
       <View style={styles.content}>
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     borderRadius: radius.control,
   },
+  icon: { alignSelf: 'flex-start', marginTop: spacing.md },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   // The action wraps to its own line when it needs more than the remaining width.
   texts: { flexGrow: 1, flexBasis: '65%', padding: spacing.md },

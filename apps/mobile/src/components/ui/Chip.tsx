@@ -1,7 +1,7 @@
 import { colors, radius, sizes, spacing } from '@tiltwatch/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { StyleSheet, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -32,19 +32,28 @@ export function Chip({
       role={role}
       aria-checked={opensPicker ? undefined : selected}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, opensPicker && styles.picker, selected && styles.selected]}
     >
-      {Icon && <Icon size={sizes.iconSmall} color={color} />}
-      <AppText variant="label" numberOfLines={2} style={[styles.label, { color }]}>
+      {Icon && (
+        <View aria-hidden>
+          <Icon size={sizes.iconSmall} color={color} />
+        </View>
+      )}
+      <AppText variant="label" numberOfLines={1} style={[styles.label, { color }]}>
         {label}
       </AppText>
-      {opensPicker && <ChevronDown size={sizes.iconSmall} color={color} />}
+      {opensPicker && (
+        <View aria-hidden>
+          <ChevronDown size={sizes.iconSmall} color={color} />
+        </View>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   chip: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -57,6 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },
+  picker: { paddingHorizontal: spacing.md },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { colors, spacing } from '@tiltwatch/design-tokens';
+import { colors, maxFontScales, spacing } from '@tiltwatch/design-tokens';
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 import { ScreenGradient } from './ScreenGradient';
 import type { Surface } from './surface';
 import { useColumnStyle, useContentStyle, type ContentOptions } from './useContentStyle';
@@ -50,8 +51,10 @@ export function Screen({
       {surface === 'light' && <ScreenGradient />}
       <View style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         <View style={[headerStyle, styles.header]}>
-          {header}
-          {banners}
+          <MaxFontScaleContext value={maxFontScales.header}>
+            {header}
+            {banners}
+          </MaxFontScaleContext>
         </View>
         {scrollable ? (
           <ScrollView

@@ -5,6 +5,7 @@ import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../theme/useLayout';
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 
 const ENTER_ANIMATION: CSSAnimationProperties = {
   animationName: {
@@ -46,7 +47,7 @@ export function SheetFrame({ onClose, children }: SheetFrameProps) {
           !isMotionReduced && ENTER_ANIMATION,
         ]}
       >
-        {children}
+        <MaxFontScaleContext value={null}>{children}</MaxFontScaleContext>
       </Animated.View>
     </KeyboardAvoidingView>
   );

@@ -1,4 +1,4 @@
-import { maxFontScales, sizes, spacing } from '@tiltwatch/design-tokens';
+import { sizes, spacing } from '@tiltwatch/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,16 +20,11 @@ export function TabHeader({ title, subtitle, actions, controls }: TabHeaderProps
   return (
     <View style={[styles.header, isCompactHeight && styles.headerCompact]}>
       <View style={[styles.titles, isCompactHeight && styles.titlesCompact]}>
-        <AppText
-          role="heading"
-          aria-level={1}
-          variant={isCompactHeight ? 'title' : 'largeTitle'}
-          maxFontSizeMultiplier={maxFontScales.header}
-        >
+        <AppText role="heading" aria-level={1} variant={isCompactHeight ? 'title' : 'largeTitle'}>
           {title}
         </AppText>
         {subtitle && hasRoomForSubtitle ? (
-          <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={maxFontScales.header}>
+          <AppText variant="caption" tone="secondary">
             {subtitle}
           </AppText>
         ) : null}

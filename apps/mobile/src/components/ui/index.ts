@@ -15,6 +15,7 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { InlineError } from './InlineError';
 export { LabeledSlider } from './LabeledSlider';
+export { MaxFontScaleContext } from './MaxFontScaleContext';
 export { MessageHost, showToast } from './MessageHost';
 export type { Option } from './options';
 export { OptionSheet } from './OptionSheet';

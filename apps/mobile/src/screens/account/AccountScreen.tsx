@@ -8,11 +8,13 @@ import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { ConfirmSheet, Row, Screen, Section, TabHeader } from '../../components/ui';
 import { useCanManage, useSession } from '../../hooks/useSession';
 import { signOut } from '../../services/session';
+import { useLayout } from '../../theme/useLayout';
 import { NotificationsSection } from './NotificationsSection';
 
 export function AccountScreen() {
   const { t } = useTranslation('account');
   const { username, serverUrl } = useSession();
+  const { isCompactHeight } = useLayout();
   const canManage = useCanManage();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
@@ -20,6 +22,7 @@ export function AccountScreen() {
     <Screen
       scrollable
       hasTabBar
+      fullWidth={isCompactHeight}
       header={<TabHeader title={t('title')} subtitle={t('subtitle')} />}
       banners={<ConnectionBanner />}
     >

@@ -1,11 +1,14 @@
 import { alarmTypeSchema, type AlarmType } from '@tiltwatch/contracts';
 import { spacing } from '@tiltwatch/design-tokens';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DevicePicker } from '../../components/device';
 import { SegmentedControl, type Option } from '../../components/ui';
 import { useDeviceListQuery } from '../../hooks/useDevices';
 import type { AlarmFilter } from '../../services/alarms/alarmPages';
+
+/** At a font scale of 1. With less room the picker takes a line of its own. */
+const MIN_PICKER_WIDTH = 146;
 
 interface AlarmFiltersProps {
   filter: AlarmFilter;
@@ -14,6 +17,7 @@ interface AlarmFiltersProps {
 
 export function AlarmFilters({ filter, onChange }: AlarmFiltersProps) {
   const { t } = useTranslation('alarms');
+  const { fontScale } = useWindowDimensions();
   const devices = useDeviceListQuery().data?.items ?? [];
 
   const typeOptions: Option<AlarmType | null>[] = [
@@ -28,7 +32,7 @@ export function AlarmFilters({ filter, onChange }: AlarmFiltersProps) {
 
   return (
     <View style={styles.filters}>
-      <View style={styles.typeControl}>
+      <View style={styles.control}>
         <SegmentedControl
           label={t('filters.type')}
           options={typeOptions}
@@ -37,20 +41,22 @@ export function AlarmFilters({ filter, onChange }: AlarmFiltersProps) {
         />
       </View>
       {devices.length > 1 && (
-        <DevicePicker
-          options={deviceOptions}
-          selectedOption={
-            deviceOptions.find(({ value }) => value === filter.deviceId) ?? allDevicesOption
-          }
-          highlighted={filter.deviceId !== undefined}
-          onSelect={(deviceId) => onChange({ ...filter, deviceId: deviceId ?? undefined })}
-        />
+        <View style={[styles.control, { flexBasis: MIN_PICKER_WIDTH * fontScale }]}>
+          <DevicePicker
+            options={deviceOptions}
+            selectedOption={
+              deviceOptions.find(({ value }) => value === filter.deviceId) ?? allDevicesOption
+            }
+            highlighted={filter.deviceId !== undefined}
+            onSelect={(deviceId) => onChange({ ...filter, deviceId: deviceId ?? undefined })}
+          />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  typeControl: { flexGrow: 1 },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  control: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -5,7 +5,7 @@ import { JobBanners } from '../../../components/JobBanners';
 export function LiveBanners({ device }: { device: Device }) {
   return (
     <>
-      <ConnectionBanner />
+      <ConnectionBanner compact />
       <JobBanners device={device} />
     </>
   );

@@ -1,10 +1,10 @@
 import type { Device } from '@tiltwatch/contracts';
-import { spacing } from '@tiltwatch/design-tokens';
+import { maxFontScales, spacing } from '@tiltwatch/design-tokens';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ChildHeader, IconButton, Screen } from '../../../components/ui';
+import { ChildHeader, IconButton, MaxFontScaleContext, Screen } from '../../../components/ui';
 import { PresetSheets } from '../presets/PresetSheets';
 import { PresetsPanel } from '../presets/PresetsPanel';
 import { useLiveView } from '../useLiveView';
@@ -55,22 +55,24 @@ export function LiveViewLayout({ device }: { device: Device }) {
       header={!isOverlay && header}
       banners={!isOverlay && <LiveBanners device={device} />}
     >
-      <View style={[styles.body, styles[mode], !isOverlay && { paddingBottom: bottomInset }]}>
-        {isOverlay && view.isDrawerOpen && (
-          <PresetsPanel
-            controls={presets}
-            onClose={() => view.setIsDrawerOpen(false)}
-            style={[styles.sidePanel, styles.drawer, { marginBottom: bottomInset }]}
-          />
-        )}
-        <View style={styles.main}>
-          <Stage view={view} />
-          <Controls view={view} />
+      <MaxFontScaleContext value={maxFontScales.tab}>
+        <View style={[styles.body, styles[mode], !isOverlay && { paddingBottom: bottomInset }]}>
+          {isOverlay && view.isDrawerOpen && (
+            <PresetsPanel
+              controls={presets}
+              onClose={() => view.setIsDrawerOpen(false)}
+              style={[styles.sidePanel, styles.drawer, { marginBottom: bottomInset }]}
+            />
+          )}
+          <View style={styles.main}>
+            <Stage view={view} />
+            <Controls view={view} />
+          </View>
+          {mode === 'tabletLandscape' && view.visible.panTilt && (
+            <PresetsPanel controls={presets} style={styles.sidePanel} />
+          )}
         </View>
-        {mode === 'tabletLandscape' && view.visible.panTilt && (
-          <PresetsPanel controls={presets} style={styles.sidePanel} />
-        )}
-      </View>
+      </MaxFontScaleContext>
       <PresetSheets controls={presets} />
     </Screen>
   );

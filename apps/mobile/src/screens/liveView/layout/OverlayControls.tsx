@@ -1,17 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { spacing } from '@tiltwatch/design-tokens';
+import { sizes, spacing } from '@tiltwatch/design-tokens';
 import { useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DeviceControls } from '../controls';
 import type { LiveView } from '../useLiveView';
 import { LiveBanners } from './LiveBanners';
-import { OverlayHeader } from './OverlayHeader';
+import { OVERLAY_HEADER_HEIGHT, OverlayHeader } from './OverlayHeader';
 import { OverlaySteering } from './OverlaySteering';
 import { OverlayTour } from './OverlayTour';
 
 const MIN_COLUMN_WIDTH = 252;
 const MAX_COLUMN_WIDTH = 300;
+/** Under the header and the picture's chips, and above its connection message. */
+const BANNER_TOP = OVERLAY_HEADER_HEIGHT + sizes.touchTarget;
 
 /** Dark glass over the picture: steering under the right thumb, and the rest under the left. */
 export function OverlayControls({ view }: { view: LiveView }) {
@@ -30,10 +32,14 @@ export function OverlayControls({ view }: { view: LiveView }) {
           onToggleControls={() => setAreControlsShown(!areControlsShown)}
         />
       )}
+      {!isDrawerOpen && (
+        <View style={styles.banners}>
+          <LiveBanners device={device} />
+        </View>
+      )}
       <View style={styles.columns}>
         {!isDrawerOpen && (
           <View style={styles.leftColumn}>
-            <LiveBanners device={device} />
             {areControlsShown && visible.panTilt && <OverlayTour controls={presets} />}
             {areControlsShown && visible.deviceControls && (
               <View style={styles.deviceControls}>
@@ -56,6 +62,14 @@ export function OverlayControls({ view }: { view: LiveView }) {
 // The containers let touches through, so that the picture under them can be pinched.
 const styles = StyleSheet.create({
   overlay: { flex: 1, padding: spacing.sm, pointerEvents: 'box-none' },
+  banners: {
+    position: 'absolute',
+    top: BANNER_TOP,
+    left: spacing.sm,
+    width: MAX_COLUMN_WIDTH,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   // Wraps where the system refuses to rotate, as in a tablet's split view.
   columns: {
     flex: 1,

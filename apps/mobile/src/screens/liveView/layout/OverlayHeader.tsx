@@ -1,4 +1,4 @@
-import { maxFontScales, radius, sizes, spacing } from '@tiltwatch/design-tokens';
+import { radius, sizes, spacing } from '@tiltwatch/design-tokens';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Joystick from 'lucide-react-native/icons/joystick';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
@@ -36,7 +36,7 @@ export function OverlayHeader({ view, areControlsShown, onToggleControls }: Over
           variant="heading"
           surface="dark"
           numberOfLines={1}
-          maxFontSizeMultiplier={maxFontScales.header}
+
           style={styles.title}
         >
           {view.device.name}

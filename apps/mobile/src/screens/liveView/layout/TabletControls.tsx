@@ -55,7 +55,8 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: spacing.md, marginTop: spacing.md },
   panel: { width: '50%' },
   tallCard: { flex: 1, gap: spacing.xxxl, paddingBottom: spacing.xxxl },
-  tallCardTop: { flex: 1, justifyContent: 'center' },
+  // The five controls need most of the card's padding on the narrowest tablet.
+  tallCardTop: { flex: 1, justifyContent: 'center', marginHorizontal: -spacing.md },
   padAndZoom: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -68,6 +69,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     marginTop: spacing.md,
     paddingHorizontal: spacing.xxl,
+    paddingVertical: 0,
   },
   wideCardStart: {
     alignSelf: 'stretch',

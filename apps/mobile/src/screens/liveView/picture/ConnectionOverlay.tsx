@@ -1,5 +1,5 @@
 import type { Device } from '@tiltwatch/contracts';
-import { maxFontScales, sizes, spacing } from '@tiltwatch/design-tokens';
+import { sizes, spacing } from '@tiltwatch/design-tokens';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +10,8 @@ import type { PictureState } from '../../../services/live/liveConnection';
 import { describeError } from '../../../services/requestError';
 import { formatDateTime } from '../../../utils/formatTime';
 
-// The picture has a fixed height, so its text cannot grow without limit.
-const TEXT_PROPS = {
-  surface: 'dark',
-  centered: true,
-  maxFontSizeMultiplier: maxFontScales.tab,
-} as const;
+/** Clears the pad that floats over the picture in landscape. */
+const MAX_TEXT_WIDTH = 260;
 
 interface MessageProps {
   title: string;
@@ -31,11 +27,11 @@ function Message({ title, detail, busy, children }: MessageProps) {
     <View style={[StyleSheet.absoluteFill, styles.message]}>
       {busy && <Spinner surface="dark" />}
       <View style={styles.text}>
-        <AppText variant="heading" {...TEXT_PROPS}>
+        <AppText variant="heading" surface="dark" centered>
           {title}
         </AppText>
         {detail && (
-          <AppText variant="caption" tone="secondary" {...TEXT_PROPS}>
+          <AppText variant="caption" tone="secondary" surface="dark" centered>
             {detail}
           </AppText>
         )}
@@ -62,6 +58,7 @@ export function ConnectionOverlay({ device, picture, onRetry }: ConnectionOverla
       <Message title={t('deviceOffline')} detail={t('devices:connection.lastSeen', { time })} />
     );
   }
+  const failure = picture.openError ? describeError(picture.openError) : t('noPicture');
   switch (picture.state) {
     case 'connecting':
       return (
@@ -71,10 +68,7 @@ export function ConnectionOverlay({ device, picture, onRetry }: ConnectionOverla
       return <Message busy title={t('reconnecting')} />;
     case 'failed':
       return (
-        <Message
-          title={t('failed')}
-          detail={picture.openError ? describeError(picture.openError) : t('noPicture')}
-        >
+        <Message title={t('failed')} detail={isOffline ? t('waitingForConnection') : failure}>
           <Button
             compact
             label={t('ui:retry')}
@@ -100,5 +94,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.touchTarget + spacing.sm,
     pointerEvents: 'box-none',
   },
-  text: { gap: spacing.xxs, maxWidth: sizes.dialogWidth, pointerEvents: 'none' },
+  text: { gap: spacing.xxs, maxWidth: MAX_TEXT_WIDTH, pointerEvents: 'none' },
 });

@@ -1,9 +1,9 @@
-import { colors, maxFontScales, spacing } from '@tiltwatch/design-tokens';
+import { colors, spacing } from '@tiltwatch/design-tokens';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { AppText, Button, Card, IconButton } from '../../../components/ui';
+import { AppText, Button, Card, IconButton, MaxFontScaleContext } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useCanManage } from '../../../hooks/useSession';
 import { HomeButtons } from './HomeButtons';
@@ -31,13 +31,7 @@ export function PresetsPanel({ controls, onClose, style }: PresetsPanelProps) {
   return (
     <Card role="region" aria-label={t('title')} padded={false} style={[styles.panel, style]}>
       <View style={styles.header}>
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="heading"
-          maxFontSizeMultiplier={maxFontScales.header}
-          style={styles.title}
-        >
+        <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
           {t('title')}
         </AppText>
         <Button
@@ -57,12 +51,14 @@ export function PresetsPanel({ controls, onClose, style }: PresetsPanelProps) {
         <View style={styles.tour}>
           <TourRow controls={controls} />
         </View>
-        {presets ? (
-          <PatrolSection controls={controls} points={listPatrolPoints(presets)} />
-        ) : (
-          <PanelPlaceholder error={loadError} onRetry={reloadPresets} />
-        )}
-        {presets && canManage && <SettingsSections deviceId={deviceId} presets={presets} />}
+        <MaxFontScaleContext value={null}>
+          {presets ? (
+            <PatrolSection controls={controls} points={listPatrolPoints(presets)} />
+          ) : (
+            <PanelPlaceholder error={loadError} onRetry={reloadPresets} />
+          )}
+          {presets && canManage && <SettingsSections deviceId={deviceId} presets={presets} />}
+        </MaxFontScaleContext>
       </ScrollView>
     </Card>
   );

@@ -1,4 +1,5 @@
 import type { TimelapseDay } from '@tiltwatch/contracts';
+import { colors } from '@tiltwatch/design-tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ServerImage } from '../../../components/ServerImage';
@@ -19,7 +20,7 @@ export function FrameStack({ frames, state, onLoadEnd }: FrameStackProps) {
   const mountedFrames = [...frames.entries()].filter(([index]) => isFrameMounted(state, index));
 
   return (
-    <>
+    <View style={styles.stage}>
       {mountedFrames.map(([index, { url, at }]) => (
         <View
           key={url}
@@ -41,10 +42,11 @@ export function FrameStack({ frames, state, onLoadEnd }: FrameStackProps) {
         </View>
       ))}
       {visibleIndex === null && <StageSpinner />}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  stage: { flex: 1, backgroundColor: colors.stage },
   hidden: { opacity: 0 },
 });

@@ -1,4 +1,4 @@
-import { colors, radius, spacing } from '@tiltwatch/design-tokens';
+import { radius, spacing } from '@tiltwatch/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Skeleton, SkeletonGroup } from '../../../components/ui';
@@ -47,7 +47,6 @@ const styles = StyleSheet.create({
     aspectRatio: FRAME_ASPECT_RATIO,
     overflow: 'hidden',
     borderRadius: radius.control,
-    backgroundColor: colors.stage,
   },
   narrowColumn: { width: '42%' },
   wideColumn: { width: '72%' },
