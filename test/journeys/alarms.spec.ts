@@ -117,3 +117,21 @@ test("Alarm Detail links to its device's Live View", async ({ server, operator, 
 
   await expect(page.getByRole('img', { name: 'Live picture of Gate' })).toBeVisible();
 });
+
+test('Alarm Detail closes when its device leaves the account', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const { deviceId } = await server.addCamera({ users: [operator] });
+  await seedAlarm(server, { deviceId });
+  await phone.launchSignedIn(operator);
+  await phone.openTab('Alarms');
+  await getAlarmRows(page).tap();
+  await expect(page.getByRole('button', { name: 'Delete alarm' })).toBeVisible();
+
+  await server.unassignDevice(deviceId, operator);
+
+  await expect(page.getByRole('heading', { name: 'Alarms start with a camera' })).toBeVisible();
+});

@@ -90,3 +90,28 @@ test('a manager deletes every device without a long press, and gets one message'
 
   await expect(page.getByText('2 devices were removed from your account.')).toBeVisible();
 });
+
+test('an operator cannot select devices', async ({ server, operator, phone, page }) => {
+  await server.addCamera({ name: 'Gate', users: [operator] });
+  await phone.launchSignedIn(operator);
+  await expect(getDeviceRow(page, 'Gate')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Select devices' })).toBeHidden();
+
+  await phone.touch.longPress(getDeviceRow(page, 'Gate'));
+
+  await expect(page.getByRole('img', { name: 'Live picture of Gate' })).toBeVisible();
+});
+
+test('a device with no battery shows its signal but no battery level', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  await server.addCamera({ name: 'Gate', users: [operator] });
+  await phone.launchSignedIn(operator);
+  const row = getDeviceRow(page, 'Gate');
+
+  await expect(row.getByLabel(/^Signal \d of 4/)).toBeVisible();
+  await expect(row.getByLabel(/^Battery/)).toBeHidden();
+});

@@ -126,3 +126,38 @@ test('a photo that was opened offline loads when the connection returns', async 
   await expect(page.getByRole('img', { name: /^Snapshot, Gate/ })).toBeVisible();
   await expect(page.getByText("Couldn't load this photo")).toBeHidden();
 });
+
+test('an open photo closes when its device leaves the account', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const { deviceId, path } = await server.addCamera({ users: [operator] });
+  await operator.api.post(`${path}/snapshot`);
+  await openMediaSegment(phone, operator, 'Photos');
+  await getTiles(page).tap();
+  await expect(page.getByRole('button', { name: 'Download' })).toBeVisible();
+
+  await server.unassignDevice(deviceId, operator);
+
+  await expect(page.getByRole('heading', { name: 'Photos start with a camera' })).toBeVisible();
+});
+
+test('a cached photo opens read-only after an offline launch', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const { path } = await server.addCamera({ users: [operator] });
+  await operator.api.post(`${path}/snapshot`);
+  await openMediaSegment(phone, operator, 'Photos');
+  await expect(getTiles(page)).toBeVisible();
+
+  await phone.setAirplaneMode(true);
+  await openMediaSegment(phone, operator, 'Photos');
+  await getTiles(page).tap();
+
+  await expect(page.getByRole('button', { name: 'Delete' })).toBeDisabled();
+});

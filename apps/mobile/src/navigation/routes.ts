@@ -15,8 +15,9 @@ export type StackParams = {
   DeviceSettings: { deviceId: string; isNewDevice?: boolean };
   AddDevice: undefined;
   StatusOverview: undefined;
-  AlarmDetail: { alarmId: string };
-  PhotoViewer: { photoId: string };
+  /** The screen sets `deviceId` once the alarm has loaded. */
+  AlarmDetail: { alarmId: string; deviceId?: string };
+  PhotoViewer: { photoId: string; deviceId: string };
   RecordingPlayer: { recording: Recording };
 };
 

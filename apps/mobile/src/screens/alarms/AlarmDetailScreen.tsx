@@ -1,8 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { ChildHeader, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
-import { useLayout } from '../../theme/useLayout';
 import { formatDateTime } from '../../utils/formatTime';
 import { AlarmContent } from './AlarmContent';
 import { AlarmPlaceholder } from './AlarmPlaceholder';
@@ -10,8 +10,8 @@ import { useAlarmDetail } from './useAlarmDetail';
 
 export function AlarmDetailScreen({ navigation, route }: ScreenProps<'AlarmDetail'>) {
   const { t } = useTranslation('alarms');
-  const { isLandscape } = useLayout();
-  const { alarm, error, refetch } = useAlarmDetail(route.params.alarmId);
+  const { alarmId, deviceId } = route.params;
+  const { alarm, error, refetch } = useAlarmDetail(alarmId);
   const subtitle =
     alarm &&
     t('detail.subtitle', {
@@ -19,10 +19,15 @@ export function AlarmDetailScreen({ navigation, route }: ScreenProps<'AlarmDetai
       time: formatDateTime(alarm.occurredAt),
     });
 
+  // `useDeviceMembership` closes a screen whose `deviceId` leaves the account.
+  useEffect(() => {
+    if (alarm && alarm.deviceId !== deviceId) navigation.setParams({ deviceId: alarm.deviceId });
+  }, [alarm, deviceId, navigation]);
+
   return (
     <Screen
       scrollable
-      fullWidth={isLandscape && alarm !== undefined}
+      fullWidth={alarm !== undefined}
       header={
         <ChildHeader
           title={alarm?.deviceName ?? t('detail.title')}

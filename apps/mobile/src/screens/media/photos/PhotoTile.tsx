@@ -32,7 +32,8 @@ export const PhotoTile = memo(function PhotoTile({
   const navigation = useAppNavigation();
   const deviceName = useDeviceName(photo.deviceId);
   const togglePhoto = () => onToggle(photo.id);
-  const openPhoto = () => navigation.navigate('PhotoViewer', { photoId: photo.id });
+  const openPhoto = () =>
+    navigation.navigate('PhotoViewer', { photoId: photo.id, deviceId: photo.deviceId });
 
   return (
     <Touchable
