@@ -1,16 +1,16 @@
 import { endpoints, type Photo } from '@tiltwatch/contracts';
 import { i18n } from '../../../i18n';
 import { callApi } from '../../../services/api';
+import { deleteInBatches } from '../../../services/bulkDeletion';
+import { listPagedItems, mapPagedItems } from '../../../services/pagedData';
 import { getPagedQueryOptions, queryClient, updateQueryData } from '../../../services/queryCache';
-import { hasErrorCode } from '../../../services/requestError';
 import { formatDateTime } from '../../../utils/formatTime';
 
 export const photoListOptions = getPagedQueryOptions(endpoints.listPhotos, {});
 const { queryKey } = photoListOptions;
 
 export function findCachedPhoto(photoId: string): Photo | undefined {
-  const pages = queryClient.getQueryData(queryKey)?.pages ?? [];
-  return pages.flatMap((page) => page.items).find(({ id }) => id === photoId);
+  return listPagedItems(queryClient.getQueryData(queryKey)).find(({ id }) => id === photoId);
 }
 
 /** Returns the accessible name of a photo. */
@@ -38,24 +38,12 @@ export function refetchFirstPage(): Promise<void> {
 
 /** Returns one error for each photo that is still on the server. */
 export async function deletePhotos(photoIds: string[]): Promise<unknown[]> {
-  const deletedIds = new Set(photoIds);
-  const errors: unknown[] = [];
-  await Promise.all(
-    photoIds.map((photoId) =>
-      callApi(endpoints.deletePhoto, { params: { photoId } }).catch((error: unknown) => {
-        // Another user deleted it first.
-        if (hasErrorCode(error, 'not_found')) return;
-        deletedIds.delete(photoId);
-        errors.push(error);
-      }),
-    ),
+  const errorsById = await deleteInBatches(photoIds, (photoId) =>
+    callApi(endpoints.deletePhoto, { params: { photoId } }),
   );
-  updateQueryData(queryKey, (data) => ({
-    ...data,
-    pages: data.pages.map((page) => ({
-      ...page,
-      items: page.items.filter(({ id }) => !deletedIds.has(id)),
-    })),
-  }));
-  return errors;
+  const deletedIds = new Set(photoIds.filter((id) => !errorsById.has(id)));
+  updateQueryData(queryKey, (data) =>
+    mapPagedItems(data, (photos) => photos.filter(({ id }) => !deletedIds.has(id))),
+  );
+  return [...errorsById.values()];
 }
