@@ -17,33 +17,35 @@ interface DownloadableImage {
 }
 
 export interface ImageDownload {
-  downloadImages(images: DownloadableImage[]): void;
+  downloadImage(image: DownloadableImage): void;
   isDownloading: boolean;
   isPermissionDenied: boolean;
   dismissExplanation(): void;
 }
 
-async function saveToLibrary(images: DownloadableImage[]): Promise<'saved' | 'denied'> {
+async function saveToLibrary({
+  url,
+  takenAt,
+  deviceName,
+}: DownloadableImage): Promise<'saved' | 'denied'> {
   const { permissions, photoLibrary } = getPlatform();
   if ((await permissions.requestPermission('photoLibrary')) !== 'granted') return 'denied';
 
   // The native download cannot refresh an expired token, so an API call does that first.
   await callApi(endpoints.getSession, {});
-  for (const { url, takenAt, deviceName } of images) {
-    const { uri, headers } = getImageSource(requireSession(), url);
-    const fileName = `${format(takenAt, 'yyyy-MM-dd HH-mm-ss')} ${deviceName}.jpg`;
-    await photoLibrary.saveImage({ url: uri, headers, fileName });
-  }
+  const { uri, headers } = getImageSource(requireSession(), url);
+  const fileName = `${format(takenAt, 'yyyy-MM-dd HH-mm-ss')} ${deviceName}.jpg`;
+  await photoLibrary.saveImage({ url: uri, headers, fileName });
   return 'saved';
 }
 
-/** Saves server images to the photo library. Render a `PhotoPermissionSheet` with the result. */
+/** Saves a server image to the photo library. Render a `PhotoPermissionSheet` with the result. */
 export function useImageDownload(): ImageDownload {
   const { t } = useTranslation('media');
   const mutation = useMutation({
     mutationFn: saveToLibrary,
-    onSuccess(result, images) {
-      if (result === 'saved') showToast(t('download.saved', { count: images.length }), 'good');
+    onSuccess(result) {
+      if (result === 'saved') showToast(t('download.saved'), 'good');
     },
     onError(error) {
       logError('Saving to the photo library', error);
@@ -53,7 +55,7 @@ export function useImageDownload(): ImageDownload {
   });
 
   return {
-    downloadImages: mutation.mutate,
+    downloadImage: mutation.mutate,
     isDownloading: mutation.isPending,
     isPermissionDenied: mutation.data === 'denied',
     dismissExplanation: mutation.reset,

@@ -65,7 +65,7 @@ export function AlarmActions({
             trailing={download.isDownloading ? <Spinner /> : null}
             disabled={isOffline || download.isDownloading}
             onPress={() =>
-              download.downloadImages([{ url: frame.url, takenAt: frame.at, deviceName }])
+              download.downloadImage({ url: frame.url, takenAt: frame.at, deviceName })
             }
           />
         )}

@@ -16,7 +16,7 @@ export function SignInForm() {
   const passwordRef = useRef<TextInput>(null);
 
   return (
-    <Card padded style={styles.card}>
+    <Card style={styles.card}>
       <Field
         {...form.getFieldProps('address')}
         {...VERBATIM_INPUT}

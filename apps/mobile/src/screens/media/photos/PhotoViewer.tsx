@@ -40,7 +40,7 @@ export function PhotoViewer({ photo, deviceName }: PhotoViewerProps) {
               icon={Download}
               label={t('photos.download')}
               loading={download.isDownloading}
-              onPress={() => download.downloadImages([{ ...photo, deviceName }])}
+              onPress={() => download.downloadImage({ ...photo, deviceName })}
             />
             <IconButton
               {...actionProps}
