@@ -22,13 +22,11 @@ const DEFAULT_FEATURES: CameraFeatures = {
   maximumPresets: 255,
   snapshots: true,
   talk: true,
-  audio: true,
   relays: true,
   motion: true,
   sensor: true,
   nightMode: true,
   flip: true,
-  media2: true,
 };
 
 const DEFAULT_SETTINGS: SimulatedSettings = {

@@ -1,4 +1,4 @@
 export type { Quirks } from './quirks';
-export { RELAY_TOKENS, SIREN_AUTO_OFF_MS } from './relays';
+export { RELAY_OPTIONS, RELAY_TOKENS, SIREN_AUTO_OFF_MS } from './relays';
 export { startSimulatedCamera } from './simulatedCamera';
 export type * from './types';

@@ -14,8 +14,6 @@ export interface CameraFeatures {
   snapshots: boolean;
   /** The speaker, its output level and the RTSP backchannel. */
   talk: boolean;
-  /** The microphone track of the stream. */
-  audio: boolean;
   /** The siren and light relays, named in `RELAY_TOKENS`. */
   relays: boolean;
   /** Motion events and their sensitivity. */
@@ -23,7 +21,6 @@ export interface CameraFeatures {
   sensor: boolean;
   nightMode: boolean;
   flip: boolean;
-  media2: boolean;
 }
 
 export interface VideoOptions {

@@ -1,6 +1,6 @@
 import { hashPassword } from '@tiltwatch/server/auth/passwords';
 import { findUserByName, insertUser } from '@tiltwatch/server/auth/userQueries';
-import { probeCamera } from '@tiltwatch/server/cameras/connectCamera';
+import { createConnection, probeCamera } from '@tiltwatch/server/cameras/connectCamera';
 import type { Queryable } from '@tiltwatch/server/database/database';
 import { assignDevices } from '@tiltwatch/server/devices/assignmentQueries';
 import {
@@ -11,7 +11,7 @@ import {
 } from '@tiltwatch/server/devices/deviceQueries';
 import { systemClock } from '@tiltwatch/server/runtime/clock';
 import type { Secrets } from '@tiltwatch/server/runtime/secrets';
-import { RELAY_TOKENS } from '../cameras';
+import { RELAY_OPTIONS } from '../cameras';
 import type { DevCamera } from './devCameras';
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from './testLogins';
 
@@ -26,23 +26,12 @@ export async function getUserId(database: Queryable, username: string): Promise<
   return user.id;
 }
 
-function probeSimulator({ kind, simulator: { url, username, password } }: DevCamera) {
-  const hasRelays = kind === 'dome';
-  const connection = {
-    url,
-    username,
-    password,
-    channel: 0,
-    rtspPort: null,
-    vendorApiUrl: null,
-    sirenRelayToken: hasRelays ? RELAY_TOKENS.siren : null,
-    lightRelayToken: hasRelays ? RELAY_TOKENS.light : null,
-  };
-  return probeCamera(connection, systemClock);
-}
-
 async function seedCamera(database: Queryable, secrets: Secrets, camera: DevCamera): Promise<void> {
-  const probe = await probeSimulator(camera);
+  const connection = createConnection(
+    camera.simulator,
+    camera.kind === 'dome' ? RELAY_OPTIONS : {},
+  );
+  const probe = await probeCamera(connection, systemClock);
   const record = findCameraRecord(await listDeviceRecords(database), camera);
   if (record) {
     // The simulators take new ports at each start.

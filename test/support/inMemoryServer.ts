@@ -7,7 +7,7 @@ import express from 'express';
 export const IN_MEMORY_PASSWORD = 'in-memory password';
 
 /** A promise delays the reply until it resolves. */
-export type Fault = 401 | 403 | 500 | 'drop' | 'webPage' | Promise<unknown>;
+type Fault = 401 | 403 | 500 | 'drop' | 'webPage' | Promise<unknown>;
 
 const ERROR_CODES = { 401: 'unauthenticated', 403: 'not_permitted', 500: 'internal_error' };
 

@@ -1,7 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import type { Clock } from '@tiltwatch/server/runtime/clock';
 
-export interface ManualClock extends Clock {
+interface ManualClock extends Clock {
   /** Fires due timers in order, and lets pending promise callbacks run between them. */
   advance(durationMs: number): Promise<void>;
   getTimerCount(): number;

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { assignDevices } from '@tiltwatch/server/devices/assignmentQueries';
@@ -7,6 +6,7 @@ import { savePhoto } from '@tiltwatch/server/media/photoStore';
 import { insertFrame } from '@tiltwatch/server/media/timelapseQueries';
 import sharp from 'sharp';
 import { startSimulatedBatteryCamera } from '../../dev/cameras/reolink';
+import { seedAlarm } from './alarms';
 import type { TestServer, TestUser } from './testServer';
 
 const createJpeg = () =>
@@ -31,11 +31,7 @@ export function createMediaFixtures(server: TestServer) {
     addPhoto,
 
     async addAlarmPhoto(deviceId: string, timeMs: number) {
-      const alarmId = randomUUID();
-      await server.context.database.queryRows(
-        "INSERT INTO alarms (id, device_id, type, occurred_at) VALUES ($1, $2, 'motion', $3)",
-        [alarmId, deviceId, new Date(timeMs)],
-      );
+      const alarmId = await seedAlarm(server, { deviceId, occurredAt: new Date(timeMs) });
       return addPhoto(deviceId, timeMs, alarmId);
     },
 

@@ -4,14 +4,18 @@ import path from 'node:path';
 import { hashPassword } from '@tiltwatch/server/auth/passwords';
 import { findUserByName, insertUser } from '@tiltwatch/server/auth/userQueries';
 import type { CameraConnection } from '@tiltwatch/server/cameras/cameraDriver';
-import { probeCamera } from '@tiltwatch/server/cameras/connectCamera';
+import { createConnection, probeCamera } from '@tiltwatch/server/cameras/connectCamera';
 import { assignDevices, unassignDevice } from '@tiltwatch/server/devices/assignmentQueries';
 import { insertDevice } from '@tiltwatch/server/devices/deviceQueries';
 import { systemClock, type Clock } from '@tiltwatch/server/runtime/clock';
 import { createLogger } from '@tiltwatch/server/runtime/logger';
 import { readSettings } from '@tiltwatch/server/runtime/settings';
 import { startServer } from '@tiltwatch/server/server';
-import { RELAY_TOKENS, startSimulatedCamera, type SimulatedCameraOptions } from '../../dev/cameras';
+import {
+  RELAY_OPTIONS,
+  startSimulatedCamera,
+  type SimulatedCameraOptions,
+} from '../../dev/cameras';
 import { createApiClient } from './apiClient';
 import { createTestDatabase } from './testDatabase';
 
@@ -88,15 +92,7 @@ export async function startTestServer({
     { name = 'Gate', users = [], connection }: DeviceOptions = {},
   ) {
     const { database, secrets, cameras } = server.context;
-    const login = { url: camera.url, username: camera.username, password: camera.password };
-    const defaults = {
-      channel: 0,
-      rtspPort: null,
-      vendorApiUrl: null,
-      sirenRelayToken: null,
-      lightRelayToken: null,
-    };
-    const probe = await probeCamera({ ...login, ...defaults, ...connection }, clock);
+    const probe = await probeCamera(createConnection(camera, connection), clock);
     const { id: deviceId, pairingCode } = (await insertDevice(database, secrets, {
       name,
       ...probe,
@@ -140,10 +136,13 @@ export async function startTestServer({
       ...cameraOptions
     }: DeviceOptions & SimulatedCameraOptions = {}) {
       const camera = await startSimulatedCamera({ clock, ...cameraOptions });
-      const relays = { sirenRelayToken: RELAY_TOKENS.siren, lightRelayToken: RELAY_TOKENS.light };
       return {
         camera,
-        ...(await addDevice(camera, { name, users, connection: { ...relays, ...connection } })),
+        ...(await addDevice(camera, {
+          name,
+          users,
+          connection: { ...RELAY_OPTIONS, ...connection },
+        })),
       };
     },
 

@@ -7,7 +7,7 @@ import { TEST_PASSWORD, type TestServer, type TestUser } from '../support/testSe
 const CLIP_TIME = '2027-01-03T12:00:00Z';
 const DAY = { date: '2027-01-03', tz: 'UTC' };
 
-export interface RouteInput {
+interface RouteInput {
   params: Record<string, string>;
   query?: Record<string, unknown>;
   body?: unknown;

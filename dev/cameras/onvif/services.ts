@@ -23,7 +23,7 @@ export function listServices(camera: CameraState) {
   const services = [
     { name: 'device', prefix: 'tds', isEnabled: true },
     { name: 'media', prefix: 'trt', isEnabled: true },
-    { name: 'media2', prefix: 'tr2', isEnabled: features.media2 },
+    { name: 'media2', prefix: 'tr2', isEnabled: true },
     { name: 'events', prefix: 'tev', isEnabled: true },
     { name: 'ptz', prefix: 'tptz', isEnabled: features.ptz || features.zoom },
     { name: 'imaging', prefix: 'timg', isEnabled: true },

@@ -11,7 +11,7 @@ import {
   type RtspReply,
   type RtspRequest,
 } from './messages';
-import { listTracks, renderSdp, type TrackName } from './sdp';
+import { renderSdp, type TrackName } from './sdp';
 import type { Speaker } from './speaker';
 
 const BACKCHANNEL_TAG = 'www.onvif.org/ver20/backchannel';
@@ -100,7 +100,9 @@ class RtspConnection {
     }
     if (!uri.endsWith(MAIN_STREAM_PATH) || (!video && !requiresBackchannel)) return { status: 404 };
 
-    this.describedTracks = listTracks(this.camera, requiresBackchannel);
+    this.describedTracks = requiresBackchannel
+      ? ['video', 'audio', 'backchannel']
+      : ['video', 'audio'];
     const contentBase = this.camera.getAdvertisedUrl('rtsp', `${MAIN_STREAM_PATH}/`);
     return {
       status: 200,

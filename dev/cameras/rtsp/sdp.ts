@@ -4,13 +4,6 @@ export const VIDEO_PAYLOAD_TYPE = 96;
 
 export type TrackName = 'video' | 'audio' | 'backchannel';
 
-export function listTracks(camera: CameraState, hasBackchannel: boolean): TrackName[] {
-  const tracks: TrackName[] = ['video'];
-  if (camera.config.features.audio) tracks.push('audio');
-  if (hasBackchannel) tracks.push('backchannel');
-  return tracks;
-}
-
 export function renderSdp(camera: CameraState, tracks: TrackName[]): string {
   const codecLines =
     camera.config.video?.codec === 'h265'

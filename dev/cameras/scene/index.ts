@@ -1,4 +1,4 @@
 export { renderSceneClip } from './clip/sceneClip';
 export { decodeFrameCode } from './frameCode';
-export { createSceneRenderer, type SceneRenderer } from './sceneRenderer';
+export { createSceneRenderer } from './sceneRenderer';
 export type { SceneName, SceneView } from './viewport';

@@ -14,7 +14,7 @@ interface SceneRendererOptions {
   label: string;
 }
 
-export interface SceneRenderer {
+interface SceneRenderer {
   renderJpeg(view: SceneView): Promise<Buffer>;
   /** Native memory is released between event loop turns, so a loop must yield between frames. */
   renderRgba(view: SceneView): Buffer;

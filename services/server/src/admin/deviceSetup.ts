@@ -1,6 +1,6 @@
 import { formatPairingCode, LIMITS, nameSchema, timeZoneSchema } from '@tiltwatch/contracts';
 import type { CameraConnection } from '../cameras/cameraDriver';
-import type { ProbedCamera } from '../cameras/connectCamera';
+import { createConnection, type ProbedCamera } from '../cameras/connectCamera';
 import {
   decryptConnection,
   encryptConnection,
@@ -22,18 +22,8 @@ import { convertDeviceToJson } from './deviceListing';
 import { renderTerminalQrCode } from './label';
 import { readPassword } from './terminal';
 
-const DEFAULT_CONNECTION: CameraConnection = {
-  url: '',
-  username: '',
-  password: '',
-  channel: 0,
-  rtspPort: null,
-  vendorApiUrl: null,
-  sirenRelayToken: null,
-  lightRelayToken: null,
-};
-
 interface AddOptions extends ConnectionOptions {
+  username: string;
   name?: string;
   allowSameSerial?: boolean;
 }
@@ -81,7 +71,10 @@ export async function addDevice(
   const { database, secrets, terminal } = context;
   const givenName =
     options.name === undefined ? undefined : parseArgument('--name', nameSchema, options.name);
-  const connection = { ...DEFAULT_CONNECTION, ...parseConnectionOptions({ ...options, url }) };
+  const connection = createConnection(
+    { url, username: options.username, password: '' },
+    parseConnectionOptions({ ...options, url }),
+  );
   const devices = await listDeviceRecords(database);
   assertNewAddress(devices, connection);
 

@@ -36,8 +36,7 @@ export function watchCameraEvents(
       } catch (error) {
         if (signal.aborted) return;
         failureCount += 1;
-        const isUnsupported = isCameraError(error) && error.kind === 'unsupported';
-        if (failureCount === 1 && !isUnsupported)
+        if (failureCount === 1 && !isCameraError(error, 'unsupported'))
           camera.logger.warn({ err: error }, 'Event subscription failed');
         await sleep(clock, getBackoffMs(failureCount, INITIAL_RETRY_MS, MAX_RETRY_MS), signal);
       }

@@ -12,6 +12,23 @@ export interface ProbedCamera {
   description: CameraDescription;
 }
 
+export function createConnection(
+  { url, username, password }: Pick<CameraConnection, 'url' | 'username' | 'password'>,
+  options: Partial<CameraConnection> = {},
+): CameraConnection {
+  return {
+    url,
+    username,
+    password,
+    channel: 0,
+    rtspPort: null,
+    vendorApiUrl: null,
+    sirenRelayToken: null,
+    lightRelayToken: null,
+    ...options,
+  };
+}
+
 export function createCameraDriver(
   kind: DriverKind,
   connection: CameraConnection,

@@ -5,7 +5,7 @@ import { countPhotos } from './photoQueries';
 import { countSegments, deleteAllSegments } from './recordings/segmentFiles';
 import { countFrames } from './timelapseQueries';
 
-export interface DeviceMediaCounts {
+interface DeviceMediaCounts {
   photoCount: number;
   timelapseFrameCount: number;
   /** Recordings on the server. Clips on the camera's own SD card are not counted or erased. */

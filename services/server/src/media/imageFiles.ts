@@ -8,7 +8,7 @@ import { rethrowWriteError } from './fileErrors';
 const UNCOMMITTED_FILE_TTL_MS = 10 * 60_000;
 const DELETION_BATCH_SIZE = 500;
 
-export type ImageServices = Pick<CoreServices, 'clock' | 'database' | 'images'>;
+type ImageServices = Pick<CoreServices, 'clock' | 'database' | 'images'>;
 
 interface ImageFiles {
   key: ImageKey;

@@ -1,7 +1,7 @@
 import { alarmTypeSchema } from '@tiltwatch/contracts';
 import type { Queryable } from '../database/database';
 
-export interface ExpiryBatch {
+interface ExpiryBatch {
   deviceId: string;
   before: Date;
   limit: number;

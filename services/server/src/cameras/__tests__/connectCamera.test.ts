@@ -2,8 +2,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { type SimulatedCameraOptions, startSimulatedCamera } from '../../../../../dev/cameras';
 import { startSimulatedBatteryCamera } from '../../../../../dev/cameras/reolink';
 import { createManualClock } from '../../../../../test/support/manualClock';
-import { probeCamera } from '../connectCamera';
-import { createConnection } from '../reolink/__tests__/fixtures';
+import { createConnection, probeCamera } from '../connectCamera';
 
 const clock = createManualClock();
 

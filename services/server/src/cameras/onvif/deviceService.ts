@@ -34,7 +34,7 @@ export type DeviceInformation = Pick<
   'manufacturer' | 'model' | 'serialNumber' | 'firmwareVersion'
 >;
 
-export interface Relay {
+interface Relay {
   token: string;
   /** The delay after which a monostable relay turns itself off. Null if it stays on. */
   autoOffMs: number | null;

@@ -12,7 +12,7 @@ export const localTimeSchema = z.object({
   min: z.int().min(0).max(59),
   sec: z.int().min(0).max(59),
 });
-export type LocalTime = z.infer<typeof localTimeSchema>;
+type LocalTime = z.infer<typeof localTimeSchema>;
 
 /** The value of GetTime. */
 export const timeSettingsSchema = z.object({

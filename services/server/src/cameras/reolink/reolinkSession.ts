@@ -16,7 +16,7 @@ const loginSchema = z.object({
 });
 
 /** Holds at most one token, because a device allows only a few sessions. */
-export interface ReolinkSession {
+interface ReolinkSession {
   getToken(): Promise<string>;
   /** Forgets `token` after the device has rejected it, unless it has already been replaced. */
   invalidateToken(token: string): void;

@@ -24,7 +24,7 @@ const storageSchema = z.object({
   ),
 });
 
-export interface ReolinkSdCard extends SdCardDriver {
+interface ReolinkSdCard extends SdCardDriver {
   getSdStatus(): Promise<SdStatus>;
 }
 

@@ -1,12 +1,13 @@
 import { onTestFinished } from 'vitest';
 import {
-  RELAY_TOKENS,
+  RELAY_OPTIONS,
   type SimulatedCameraOptions,
   startSimulatedCamera,
 } from '../../../../../../dev/cameras';
 import { createManualClock } from '../../../../../../test/support/manualClock';
 import type { Clock } from '../../../runtime/clock';
 import type { CameraConnection } from '../../cameraDriver';
+import { createConnection } from '../../connectCamera';
 import { createOnvifDriver } from '../onvifDriver';
 
 export const ZERO_VELOCITY = { pan: 0, tilt: 0, zoom: 0 };
@@ -17,16 +18,11 @@ export function createTestDriver(
   connection: Partial<CameraConnection> & { url: string },
   clock: Clock,
 ) {
-  const defaults = {
-    username: 'admin',
-    password: 'secret',
-    channel: 0,
-    rtspPort: null,
-    vendorApiUrl: null,
-    sirenRelayToken: RELAY_TOKENS.siren,
-    lightRelayToken: RELAY_TOKENS.light,
-  };
-  const driver = createOnvifDriver({ ...defaults, ...connection }, clock);
+  const login = { url: connection.url, username: 'admin', password: 'secret' };
+  const driver = createOnvifDriver(
+    createConnection(login, { ...RELAY_OPTIONS, ...connection }),
+    clock,
+  );
   onTestFinished(driver.close);
   return driver;
 }

@@ -1,15 +1,9 @@
 import { expect, test } from 'vitest';
+import { createTone } from '../../../../../../test/support/tone';
 import { startSimulatedDriver } from './simulatedDriver';
 
 /** Half of G.711's quantisation step at the tone's amplitude, with a margin. */
 const MAX_SAMPLE_ERROR = 300;
-
-function createTone(sampleCount: number): Int16Array {
-  return Int16Array.from(
-    { length: sampleCount },
-    (_, index) => 8000 * Math.sin((2 * Math.PI * 440 * index) / 8000),
-  );
-}
 
 async function startTalking() {
   const fixture = await startSimulatedDriver();
@@ -19,7 +13,7 @@ async function startTalking() {
 
 test('delivers a tone to the camera', async () => {
   const { camera, channel, clock, countSamples } = await startTalking();
-  const tone = createTone(1600);
+  const tone = createTone(440, 8000, 1600);
   channel.writeSamples(tone.subarray(0, 333));
   channel.writeSamples(tone.subarray(333));
   await clock.advance(200);
@@ -33,7 +27,7 @@ test('delivers a tone to the camera', async () => {
 
 test('sends queued audio before it closes', async () => {
   const { channel, clock, countSamples } = await startTalking();
-  channel.writeSamples(createTone(400));
+  channel.writeSamples(new Int16Array(400));
   await Promise.all([channel.close(), clock.advance(60)]);
 
   expect(countSamples()).toBe(480);

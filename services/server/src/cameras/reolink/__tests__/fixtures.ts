@@ -4,24 +4,8 @@ import { type HubState, startSimulatedBatteryCamera } from '../../../../../../de
 import { createManualClock } from '../../../../../../test/support/manualClock';
 import type { Clock } from '../../../runtime/clock';
 import type { CameraConnection } from '../../cameraDriver';
+import { createConnection } from '../../connectCamera';
 import { createReolinkDriver } from '../reolinkDriver';
-
-export function createConnection(
-  { url, username, password }: SimulatedCamera,
-  overrides: Partial<CameraConnection> = {},
-): CameraConnection {
-  return {
-    url,
-    username,
-    password,
-    channel: 0,
-    rtspPort: null,
-    vendorApiUrl: null,
-    sirenRelayToken: null,
-    lightRelayToken: null,
-    ...overrides,
-  };
-}
 
 export function openDriver(
   camera: SimulatedCamera,
