@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { JobKind } from '@tiltwatch/contracts';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { connectClient } from '../../database/connectClient';
 import { insertJob, type JobPhase } from '../jobs/jobQueries';
 import { startMaintenanceFixture } from './maintenanceFixture';
 
@@ -9,8 +10,8 @@ const { clock, server, api, getBody, pollBody, addCamera, addBatteryCamera, wait
 
 const CLIPS = [{ startMs: clock.now() - 60_000, durationSec: 10 }];
 
-/** Restarts the server on the row that a process killed `ageMs` ago in `phase` would have left. */
-async function restartWithJob(deviceId: string, kind: JobKind, phase: JobPhase, ageMs = 0) {
+/** Stores the row that a process killed `ageMs` ago in `phase` would have left. */
+async function seedJob(deviceId: string, kind: JobKind, phase: JobPhase, ageMs = 0) {
   const { database, cameras } = server.context;
   await insertJob(database, {
     id: randomUUID(),
@@ -23,6 +24,10 @@ async function restartWithJob(deviceId: string, kind: JobKind, phase: JobPhase, 
     message: null,
     updatedAt: new Date(clock.now() - ageMs),
   });
+}
+
+async function restartWithJob(...job: Parameters<typeof seedJob>) {
+  await seedJob(...job);
   await server.restart();
 }
 
@@ -104,6 +109,21 @@ test.each([
   await pollBody(`${path}/jobs`, 0).toMatchObject({ [kind]: { state: 'failed' } });
   expect(camera.getState().clips).toEqual(CLIPS);
   expect(camera.getCounters().reboots).toBe(0);
+});
+
+test('a format that a stalled database delayed for a minute is not sent', async () => {
+  const { camera, path, deviceId } = await addBatteryCamera({ clips: CLIPS });
+  await seedJob(deviceId, 'format', 'pending');
+  const lockHolder = await connectClient(server.environment.DATABASE_URL);
+  onTestFinished(() => lockHolder.end());
+  await lockHolder.query('BEGIN; SELECT FROM device_jobs FOR UPDATE');
+  await server.restart();
+
+  await clock.advance(60_000);
+  await lockHolder.query('COMMIT');
+
+  await pollBody(`${path}/jobs`, 0).toMatchObject({ format: { state: 'failed' } });
+  expect(camera.getState().clips).toEqual(CLIPS);
 });
 
 test('the last result persists across a restart', async () => {

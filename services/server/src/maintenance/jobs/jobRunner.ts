@@ -78,12 +78,15 @@ export class JobRunner implements JobRun {
 
   private async startCommand(): Promise<JobResult | null> {
     const { notStartedMessage } = this.procedure;
-    if (this.context.clock.now() >= this.startDeadlineMs)
-      return createFailure(`${notStartedMessage} The server was interrupted. Try again.`);
     try {
       const result = await this.procedure.prepareCommand?.(this);
       if (result) return result;
-      await this.sendCommandOnce();
+      await this.commitSentPhase();
+      if (this.context.clock.now() >= this.startDeadlineMs)
+        return createFailure(`${notStartedMessage} The server was interrupted. Try again.`);
+      this.isCommandSent = true;
+      await this.procedure.sendCommand(this.camera);
+      this.recordProgress({ phase: 'accepted' });
       return null;
     } catch (error) {
       if (!isCameraError(error)) throw error;
@@ -94,14 +97,11 @@ export class JobRunner implements JobRun {
     }
   }
 
-  private async sendCommandOnce(): Promise<void> {
+  /** Comes before the command, so that a restarted server does not repeat it. */
+  private async commitSentPhase(): Promise<void> {
     this.camera.tasks.signal.throwIfAborted();
-    // The phase is committed first, so that a restarted server does not repeat the command.
     this.recordProgress({ phase: 'sent' });
     await this.saveJob();
-    this.isCommandSent = true;
-    await this.procedure.sendCommand(this.camera);
-    this.recordProgress({ phase: 'accepted' });
   }
 
   /** Returns null if the server stops first. */
