@@ -1,7 +1,6 @@
-import http, { type IncomingHttpHeaders, type IncomingMessage } from 'node:http';
-import https from 'node:https';
 import { pipeline, type Readable, Transform } from 'node:stream';
 import type { Clock, Timer } from '../runtime/clock';
+import { getTransport, type HttpResponse, sendHttpRequest } from '../runtime/httpRequest';
 import { CameraError } from './cameraError';
 import { createChallengeAuthenticator, type Credentials } from './challengeAuth';
 import { runWithDeadline } from './deadline';
@@ -26,21 +25,15 @@ export interface CameraRequest {
   signal?: AbortSignal;
 }
 
-export interface CameraResponse<Body> {
-  statusCode: number;
-  headers: IncomingHttpHeaders;
-  body: Body;
-}
-
 /**
  * Returns every HTTP status to the caller, follows no redirect, and fails only with a `CameraError`.
  * Concurrent requests use separate connections, so a slow one never delays another.
  */
 export interface CameraHttpClient {
   /** `timeoutMs` covers connecting, an authentication challenge and the whole body. */
-  sendRequest(request: CameraRequest): Promise<CameraResponse<Buffer>>;
+  sendRequest(request: CameraRequest): Promise<HttpResponse<Buffer>>;
   /** `timeoutMs` covers the headers, then each gap between chunks. Read or destroy the body. */
-  openStream(request: CameraRequest): Promise<CameraResponse<Readable>>;
+  openStream(request: CameraRequest): Promise<HttpResponse<Readable>>;
   /** Ends every connection and pending request. */
   close(): void;
 }
@@ -96,7 +89,7 @@ export function createCameraHttpClient(
 ): CameraHttpClient {
   const url = new URL(origin);
   const { host } = url;
-  const transport = url.protocol === 'https:' ? https : http;
+  const transport = getTransport(url);
   const agent = new transport.Agent({
     keepAlive: true,
     timeout: KEEP_ALIVE_MS,
@@ -108,7 +101,7 @@ export function createCameraHttpClient(
   async function dispatchRequest(
     request: CameraRequest,
     signal: AbortSignal,
-  ): Promise<IncomingMessage> {
+  ): Promise<HttpResponse<Readable>> {
     // A destroyed agent would open a new connection.
     if (isClosed) throw new CameraError('unreachable', `The driver for ${host} is closed.`);
     const { method, path, headers, body } = request;
@@ -117,13 +110,7 @@ export function createCameraHttpClient(
     // Some embedded servers match header names case-sensitively.
     if (authorization) httpRequest.setHeader('Authorization', authorization);
     try {
-      return await new Promise((resolve, reject) => {
-        // With a string body, Node would encode the headers as UTF-8 instead of Latin-1.
-        httpRequest
-          .on('response', resolve)
-          .on('error', reject)
-          .end(body && Buffer.from(body));
-      });
+      return await sendHttpRequest(httpRequest, body);
     } catch (error) {
       // The camera had dropped the idle connection, by its own timeout or a restart.
       const isStale = httpRequest.reusedSocket && isConnectionReset(error);
@@ -137,7 +124,7 @@ export function createCameraHttpClient(
     if (response.statusCode !== 401) return response;
     if (!authenticator?.acceptChallenge(response.headers['www-authenticate'])) return response;
 
-    await readBody(response, host, request.maxBytes);
+    await readBody(response.body, host, request.maxBytes);
     const retryResponse = await dispatchRequest(request, signal);
     // Otherwise the next request would send the refused login twice.
     if (retryResponse.statusCode === 401) authenticator.clearChallenge();
@@ -148,9 +135,8 @@ export function createCameraHttpClient(
     const deadline = { host, timeoutMs: request.timeoutMs, signal: request.signal };
     return runWithDeadline(clock, deadline, async (signal) => {
       try {
-        const response = await dispatchWithChallenge(request, signal);
-        const { statusCode = 0, headers } = response;
-        return { statusCode, headers, body: await mapBody(response) };
+        const { statusCode, headers, body } = await dispatchWithChallenge(request, signal);
+        return { statusCode, headers, body: await mapBody(body) };
       } catch (error) {
         throw toCameraError(error, host);
       }

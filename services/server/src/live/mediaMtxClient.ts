@@ -1,18 +1,20 @@
+import { json as readJson } from 'node:stream/consumers';
 import { idSchema } from '@tiltwatch/contracts';
-import { request, type Dispatcher } from 'undici';
 import * as z from 'zod';
 import { ApiError } from '../http/apiError';
+import { getTransport, sendHttpRequest } from '../runtime/httpRequest';
 import type { MediaMtxSettings } from '../runtime/settings';
 
 const PATH_PREFIX = 'camera-';
 const DEFAULT_TIMEOUT_MS = 5000;
 const MAX_LIST_SIZE = 100_000;
 
+type HttpMethod = 'GET' | 'POST' | 'PATCH' | 'DELETE';
 type MediaMtxService = 'api' | 'hls' | 'webRtc' | 'playback';
 
 interface MediaMtxRequest {
-  method?: Dispatcher.HttpMethod;
-  contentType?: string;
+  method?: HttpMethod;
+  headers?: Record<string, string>;
   body?: string;
   /** Applies to the reply's headers, and to each gap in its body. */
   timeoutMs?: number;
@@ -29,22 +31,26 @@ export function getPathDeviceId(pathName: string): string | null {
   return pathName.startsWith(PATH_PREFIX) && idSchema.safeParse(deviceId).success ? deviceId : null;
 }
 
+function createTimeoutError(timeoutMs: number): NodeJS.ErrnoException {
+  return Object.assign(new Error(`MediaMTX sent nothing for ${timeoutMs} ms`), {
+    code: 'ETIMEDOUT',
+  });
+}
+
 /** A failed call throws `video_unavailable`. No error quotes a reply, which may hold a camera's login. */
 export function createMediaMtxClient(settings: MediaMtxSettings) {
-  const credentials = Buffer.from(`${settings.username}:${settings.password}`).toString('base64');
+  const auth = `${settings.username}:${settings.password}`;
 
-  /** Returns the reply whatever its status. The caller must consume or dump its body. */
+  /** Returns the reply whatever its status. The caller must read its body, or `resume` it. */
   async function sendRequest(
     service: MediaMtxService,
     path: string,
-    { contentType, timeoutMs = DEFAULT_TIMEOUT_MS, ...options }: MediaMtxRequest = {},
-  ): Promise<Dispatcher.ResponseData> {
-    return request(settings[`${service}Url`] + path, {
-      ...options,
-      headers: { authorization: `Basic ${credentials}`, 'content-type': contentType },
-      headersTimeout: timeoutMs,
-      bodyTimeout: timeoutMs,
-    }).catch((error: NodeJS.ErrnoException) => {
+    { body, timeoutMs = DEFAULT_TIMEOUT_MS, ...options }: MediaMtxRequest = {},
+  ) {
+    const url = new URL(settings[`${service}Url`] + path);
+    const request = getTransport(url).request(url, { ...options, auth, timeout: timeoutMs });
+    request.on('timeout', () => request.destroy(createTimeoutError(timeoutMs)));
+    return sendHttpRequest(request, body).catch((error: NodeJS.ErrnoException) => {
       throw new ApiError('video_unavailable', `MediaMTX did not answer (${error.code}).`);
     });
   }
@@ -53,7 +59,7 @@ export function createMediaMtxClient(settings: MediaMtxSettings) {
   async function requireReply(service: MediaMtxService, path: string, options?: MediaMtxRequest) {
     const reply = await sendRequest(service, path, options);
     if (reply.statusCode < 300) return reply;
-    await reply.body.dump();
+    reply.body.resume();
     const reason =
       reply.statusCode === 401
         ? 'refused MEDIAMTX_USERNAME and MEDIAMTX_PASSWORD'
@@ -61,9 +67,9 @@ export function createMediaMtxClient(settings: MediaMtxSettings) {
     throw new ApiError('video_unavailable', `MediaMTX ${reason}.`);
   }
 
-  async function callApi(method: Dispatcher.HttpMethod, path: string, body?: object) {
+  async function callApi(method: HttpMethod, path: string, body?: object) {
     const reply = await requireReply('api', path, { method, body: JSON.stringify(body) });
-    return reply.body.json();
+    return readJson(reply.body);
   }
 
   /** Returns every item of one of the API's paged lists. */

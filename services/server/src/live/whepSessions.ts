@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { text as readText } from 'node:stream/consumers';
 import * as z from 'zod';
 import type { ServerContext } from '../serverContext';
 import { getPathName, type MediaMtxClient } from './mediaMtxClient';
@@ -23,7 +24,7 @@ export function startWhepSessions(context: ServerContext, client: MediaMtxClient
     const path = `/v3/webrtcsessions/kick/${sessionId}`;
     // A session that has just ended gives a 404. Any that remains is kicked by the next sync.
     const reply = await client.sendRequest('api', path, { method: 'POST' });
-    await reply.body.dump();
+    reply.body.resume();
   }
 
   const syncSessions = startSyncLoop(context, 'sync WebRTC sessions', async () => {
@@ -56,12 +57,12 @@ export function startWhepSessions(context: ServerContext, client: MediaMtxClient
       const path = `/${getPathName(stream.camera.id)}/whep?${assignTag(stream)}`;
       const reply = await client.requireReply('webRtc', path, {
         method: 'POST',
-        contentType: 'application/sdp',
+        headers: { 'Content-Type': 'application/sdp' },
         body: offer,
         timeoutMs: ANSWER_TIMEOUT_MS,
         signal,
       });
-      return reply.body.text();
+      return readText(reply.body);
     },
   };
 }

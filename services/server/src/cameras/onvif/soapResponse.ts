@@ -1,5 +1,5 @@
+import type { HttpResponse } from '../../runtime/httpRequest';
 import { CameraError, type CameraErrorKind, isCameraError } from '../cameraError';
-import type { CameraResponse } from '../cameraHttp';
 import { sanitizeText } from '../cameraText';
 import {
   findElement,
@@ -72,7 +72,7 @@ function assertTokenCount(xml: string, operation: string, maxTokenCount: number)
 
 /** Returns the operation's response element, or throws the camera's fault. */
 export function parseSoapResponse(
-  { statusCode, body }: CameraResponse<Buffer>,
+  { statusCode, body }: HttpResponse<Buffer>,
   operation: string,
   maxBytes: number,
 ): XmlElement {
