@@ -10,6 +10,8 @@ import { saveDeviceStatus } from './statusQueries';
 const ONLINE_CHECK_INTERVAL_MS = 10_000;
 const OFFLINE_CHECK_INTERVAL_MS = 3000;
 const CONFIRMATION_DELAY_MS = 1000;
+/** A booting camera may answer a status check before its PTZ or media service is up. */
+const BOOT_DURATION_MS = 60_000;
 const LAST_SEEN_RESOLUTION_MS = 60_000;
 
 /** Keeps a camera's status current, in memory and in the database. */
@@ -20,6 +22,8 @@ export function watchStatus(
 ): CameraWorker {
   const { tasks } = camera;
   let savedStatus = camera.status;
+  /** When to read the description again, earliest first. A failed read stays in the list. */
+  let descriptionDueTimesMs: number[] = [];
 
   const saveStatus = coalesceCalls(async () => {
     const { status } = camera;
@@ -29,10 +33,13 @@ export function watchStatus(
   });
 
   /** A camera may come back from an outage with other firmware and capabilities. */
-  async function refreshDescription(): Promise<void> {
+  async function refreshDescriptionIfDue(): Promise<void> {
+    const nowMs = clock.now();
+    if (!descriptionDueTimesMs.some((dueMs) => dueMs <= nowMs)) return;
     const description = await camera.driver.describeCamera();
-    if (isDeepStrictEqual(description, camera.record.description)) return;
-    await cameras.updateRecord(camera.id, { description });
+    if (!isDeepStrictEqual(description, camera.record.description))
+      await cameras.updateRecord(camera.id, { description });
+    descriptionDueTimesMs = descriptionDueTimesMs.filter((dueMs) => dueMs > nowMs);
   }
 
   async function confirmOutage(): Promise<void> {
@@ -46,9 +53,11 @@ export function watchStatus(
     const wasOnline = camera.status.online;
     const hasAnswered = await camera.refreshStatus();
     if (wasOnline && !hasAnswered) await confirmOutage();
-    if (!wasOnline && hasAnswered && !camera.status.asleep) await refreshDescription();
+    if (!wasOnline && hasAnswered)
+      descriptionDueTimesMs = [clock.now(), clock.now() + BOOT_DURATION_MS];
     if (clock.now() - savedStatus.lastSeenAt.getTime() >= LAST_SEEN_RESOLUTION_MS)
       await saveStatus();
+    if (hasAnswered && !camera.status.asleep) await refreshDescriptionIfDue();
   }
 
   const getIntervalMs = () =>

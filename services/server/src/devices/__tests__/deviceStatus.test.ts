@@ -38,6 +38,18 @@ test('reads the firmware version again after an outage', async () => {
   await pollDevice(path).toMatchObject({ firmwareVersion: '9.9.9' });
 });
 
+test('corrects a description that the camera gave while it was still booting', async () => {
+  const { camera, path } = await server.addCamera({ users: [user] });
+  camera.setOffline(true);
+  await pollDevice(path).toMatchObject({ online: false });
+  camera.setFirmwareVersion('booting');
+  camera.setOffline(false);
+  await pollDevice(path).toMatchObject({ firmwareVersion: 'booting' });
+  camera.setFirmwareVersion('9.9.9');
+
+  await pollDevice(path).toMatchObject({ firmwareVersion: '9.9.9' });
+});
+
 test("keeps an offline camera's last values across a restart", async () => {
   const { camera, path } = await server.addCamera({ users: [user] });
   await expect.poll(async () => (await user.api.get(path)).body.thumbnailUrl).not.toBeNull();
