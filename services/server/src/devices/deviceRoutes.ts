@@ -3,7 +3,7 @@ import { ApiError } from '../http/apiError';
 import { createFailureLimiter, getUserKey } from '../http/rateLimits';
 import { sendFile } from '../http/sendFile';
 import type { ServerContext } from '../serverContext';
-import { deleteDeviceAssignments, listAssignments } from './assignmentQueries';
+import { deleteDeviceAssignments, getUserAccess } from './assignmentQueries';
 import { registerDevice, requirePairableDevice } from './pairing';
 import { getDeviceThumbnailKey } from './thumbnails';
 
@@ -15,10 +15,8 @@ export function addDeviceRoutes(context: ServerContext): void {
   const limitGuesses = createFailureLimiter(LIMITS.maxFailedPairingsPerUser, 404, getUserKey);
 
   routes.addRoute(endpoints.listDevices, async ({ session }) => {
-    const assignments = await listAssignments(database, session.userId);
-    const assignedCameras = await cameras.loadAssignedCameras(
-      assignments.map(({ deviceId }) => deviceId),
-    );
+    const { deviceIds } = await getUserAccess(database, session.userId);
+    const assignedCameras = await cameras.loadAssignedCameras(deviceIds);
     const items = assignedCameras
       .map((camera) => camera.toDevice())
       .sort((a, b) => nameCollator.compare(a.name, b.name) || nameCollator.compare(a.id, b.id));
