@@ -1,3 +1,4 @@
+import { json as readJson } from 'node:stream/consumers';
 import { readdir } from 'node:fs/promises';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import * as z from 'zod';
@@ -155,7 +156,7 @@ describe('recording', () => {
     camera.setOffline(true);
     await server.restart(mediaMtx.restart);
     const listClips = async () =>
-      (await client.requireReply('playback', `/list?path=${getPathName(deviceId)}`)).body.json();
+      readJson((await client.requireReply('playback', `/list?path=${getPathName(deviceId)}`)).body);
     await expect.poll(listClips).not.toEqual([]);
   });
 
