@@ -5,6 +5,7 @@ import { seedAlarm, triggerSensor, waitForSubscription } from '../../../../../te
 import { createManualClock } from '../../../../../test/support/manualClock';
 import { createMediaFixtures } from '../../../../../test/support/mediaFixtures';
 import { startTestServer } from '../../../../../test/support/testServer';
+import { openAlarmSpool } from '../alarmSpool';
 import { SETTLING_TIME_MS } from '../motionDetector';
 
 const clock = createManualClock();
@@ -175,6 +176,19 @@ test('an alarm raised while PostgreSQL is unavailable is stored when it returns'
   await server.testDatabase.acceptConnections();
   await pollWhileAdvancing(listAlarms).toMatchObject([{ occurredAt, capturing: false }]);
   expect((await listAlarms())[0].frames[0].at).toBe(occurredAt);
+});
+
+test('start-up drops a spooled alarm whose device has been erased', async () => {
+  const spool = await openAlarmSpool(server.environment.TILTWATCH_DATA_DIR);
+  const alarm = { id: randomUUID(), deviceId: randomUUID(), type: 'sensor', shouldNotify: true };
+  await spool.writeEntry(
+    { kind: 'alarm', alarmId: alarm.id, at: new Date(clock.now()) },
+    JSON.stringify(alarm),
+  );
+
+  await server.restart();
+
+  expect(await createMediaFixtures(server).listFiles(alarm.id)).toEqual([]);
 });
 
 test('start-up closes an alarm that was left capturing', async () => {
