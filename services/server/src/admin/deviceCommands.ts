@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 import type { AdminCommand, CreateAction } from './adminContext';
 import { addAssignment, removeAssignment } from './deviceAssignment';
 import { showDevices } from './deviceListing';
+import { removeDevice } from './deviceRemoval';
 
 function loadOnUse<Args extends unknown[]>(
   loadCommand: () => Promise<AdminCommand<Args>>,
@@ -9,12 +10,11 @@ function loadOnUse<Args extends unknown[]>(
   return async (...args) => (await loadCommand())(...args);
 }
 
-// The camera drivers, the HTTP client and the QR encoder are slow to load, and most commands use none.
+// The camera drivers and the QR encoder are slow to load, and most commands use none.
 const addDevice = loadOnUse(async () => (await import('./deviceSetup')).addDevice);
 const changeDevice = loadOnUse(async () => (await import('./deviceSetup')).changeDevice);
 const checkDevice = loadOnUse(async () => (await import('./deviceCheck')).checkDevice);
 const writeDeviceLabel = loadOnUse(async () => (await import('./deviceLabel')).writeDeviceLabel);
-const removeDevice = loadOnUse(async () => (await import('./deviceRemoval')).removeDevice);
 
 function addSetupOptions(command: Command): Command {
   return command
