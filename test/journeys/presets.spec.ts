@@ -184,3 +184,23 @@ test('the tour switch says when the patrol points did not load', async ({
 
   await expect(page.getByText("Couldn't load the patrol points")).toBeVisible();
 });
+
+test('a point that the camera has lost says how to fix it', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const device = await server.addCamera({ name: 'Yard', users: [operator] });
+  await addPatrolPoints(operator, device, { Gate: 0.1 });
+  await phone.launchSignedIn(operator);
+  await openLiveView(phone, 'Yard');
+  await tapButton(page, 'Presets');
+  await expect(getPointRows(page)).toContainText('Stays');
+  device.camera.removePreset(device.camera.getPresets()[0]!.token);
+  await tapButton(page, 'Go to Gate');
+
+  await page.getByText('Lost. Tap to fix.').tap();
+
+  await expect(page.getByRole('dialog')).toContainText('Aim the camera at the spot');
+});

@@ -1,4 +1,4 @@
-import { maxFontScales, spacing } from '@tiltwatch/design-tokens';
+import { spacing } from '@tiltwatch/design-tokens';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ interface ChildHeaderProps {
 
 export function ChildHeader({ title, subtitle, onBack, actions, surface }: ChildHeaderProps) {
   const { t } = useTranslation('ui');
-  const textProps = { surface, numberOfLines: 2, maxFontSizeMultiplier: maxFontScales.header };
+  const textProps = { surface, numberOfLines: 2 };
 
   return (
     <Card surface={surface} style={styles.header}>

@@ -69,7 +69,11 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {hasFooter && <View style={[contentStyle, styles.footer]}>{footer}</View>}
+        {hasFooter && (
+          <View style={[contentStyle, styles.footer]}>
+            <MaxFontScaleContext value={maxFontScales.header}>{footer}</MaxFontScaleContext>
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,9 +1,9 @@
-import { colors, spacing } from '@tiltwatch/design-tokens';
+import { colors, maxFontScales, spacing } from '@tiltwatch/design-tokens';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
-import { ChildHeader } from '../../components/ui';
+import { ChildHeader, MaxFontScaleContext } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/routes';
 import { useLayout } from '../../theme/useLayout';
 
@@ -37,11 +37,13 @@ export function ViewerFrame({ controls, children, ...headerProps }: ViewerFrameP
       </Pressable>
       {!areBarsHidden && (
         <View style={[styles.bars, safeArea, { paddingHorizontal: gutter }]}>
-          <View style={styles.header}>
-            <ChildHeader {...headerProps} surface="dark" onBack={navigation.goBack} />
-            <ConnectionBanner />
-          </View>
-          {controls}
+          <MaxFontScaleContext value={maxFontScales.header}>
+            <View style={styles.header}>
+              <ChildHeader {...headerProps} surface="dark" onBack={navigation.goBack} />
+              <ConnectionBanner compact />
+            </View>
+            {controls}
+          </MaxFontScaleContext>
         </View>
       )}
     </View>

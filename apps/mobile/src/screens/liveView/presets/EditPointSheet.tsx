@@ -62,6 +62,11 @@ export function EditPointSheet({ point, onClose }: EditPointSheetProps) {
       onSave={(body) => update.mutate({ params, body }, { onSuccess: onClose })}
       onClose={onClose}
       confirmation={confirmationKind && confirmations[confirmationKind]}
+      notice={
+        point.lost && (
+          <Banner tone="warning" title={t('form.lostTitle')} message={t('form.lostMessage')} />
+        )
+      }
     >
       {reposition.isSuccess && <Banner tone="good" title={t('form.updated')} />}
       <Section>

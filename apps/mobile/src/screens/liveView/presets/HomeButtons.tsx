@@ -5,18 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { showCommandError } from '../showCommandError';
+import { findUsableHome } from './presetList';
 import type { PresetControls } from './usePresets';
 import { useSaveHome } from './useSaveHome';
 
 interface HomeButtonsProps {
   controls: PresetControls;
-  hasHome: boolean;
 }
 
-export function HomeButtons({ controls, hasHome }: HomeButtonsProps) {
+export function HomeButtons({ controls }: HomeButtonsProps) {
   const { t } = useTranslation('presets');
   const isOffline = useIsOffline();
   const { saveHome, isPending } = useSaveHome(controls, showCommandError);
+  const { presets } = controls;
+  const hasHome = findUsableHome(presets ?? []) !== undefined;
+  const disabled = isOffline || !presets;
 
   return (
     <View style={styles.buttons}>
@@ -26,7 +29,7 @@ export function HomeButtons({ controls, hasHome }: HomeButtonsProps) {
         icon={House}
         label={t('home.go')}
         onPress={controls.goHome}
-        disabled={isOffline}
+        disabled={disabled}
         style={styles.button}
       />
       <Button
@@ -35,7 +38,7 @@ export function HomeButtons({ controls, hasHome }: HomeButtonsProps) {
         label={t('home.save')}
         onPress={hasHome ? () => controls.openSheet({ kind: 'saveHome' }) : saveHome}
         loading={isPending}
-        disabled={isOffline}
+        disabled={disabled}
         style={styles.button}
       />
     </View>

@@ -1,6 +1,7 @@
-import { sizes, spacing } from '@tiltwatch/design-tokens';
+import { spacing } from '@tiltwatch/design-tokens';
 import { StyleSheet, View } from 'react-native';
-import { InlineError, Skeleton, SkeletonGroup } from '../../../components/ui';
+import { RowSkeleton } from '../../../components/RowSkeleton';
+import { InlineError, SkeletonGroup } from '../../../components/ui';
 import { describeError } from '../../../services/requestError';
 
 interface PanelPlaceholderProps {
@@ -10,21 +11,23 @@ interface PanelPlaceholderProps {
 }
 
 export function PanelPlaceholder({ error, onRetry }: PanelPlaceholderProps) {
-  return (
-    <View style={styles.placeholder}>
-      {error ? (
+  if (error)
+    return (
+      <View style={styles.error}>
         <InlineError message={describeError(error)} onRetry={onRetry} />
-      ) : (
-        <SkeletonGroup>
-          <Skeleton height={sizes.touchTarget} />
-          <Skeleton height={sizes.touchTarget} />
-          <Skeleton height={sizes.touchTarget} />
-        </SkeletonGroup>
-      )}
-    </View>
+      </View>
+    );
+
+  return (
+    <SkeletonGroup style={styles.rows}>
+      <RowSkeleton />
+      <RowSkeleton />
+      <RowSkeleton />
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  placeholder: { padding: spacing.lg },
+  error: { padding: spacing.lg },
+  rows: { gap: 0 },
 });

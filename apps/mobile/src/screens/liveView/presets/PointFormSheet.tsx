@@ -27,11 +27,13 @@ interface PointFormSheetProps {
   onClose: () => void;
   /** Shown in place of the form, which keeps its values. */
   confirmation?: Confirmation | null;
+  /** Shown above the fields. */
+  notice?: ReactNode;
   children?: ReactNode;
 }
 
 export function PointFormSheet(props: PointFormSheetProps) {
-  const { title, defaultValues, isSaving, saveError, onSave, onClose, children } = props;
+  const { title, defaultValues, isSaving, saveError, onSave, onClose, notice, children } = props;
   const { t } = useTranslation('presets');
   const [changes, setChanges] = useState<Partial<PointValues>>({});
   const [nameError, setNameError] = useState<string | null>(null);
@@ -68,6 +70,7 @@ export function PointFormSheet(props: PointFormSheetProps) {
 
   return (
     <Sheet visible title={title} onClose={requestClose}>
+      {notice}
       <Field
         label={t('form.name')}
         value={name}

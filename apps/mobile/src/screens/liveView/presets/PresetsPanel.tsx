@@ -9,7 +9,7 @@ import { useCanManage } from '../../../hooks/useSession';
 import { HomeButtons } from './HomeButtons';
 import { PanelPlaceholder } from './PanelPlaceholder';
 import { PatrolSection } from './PatrolSection';
-import { findUsableHome, listPatrolPoints } from './presetList';
+import { listPatrolPoints } from './presetList';
 import { SettingsSections } from './SettingsSections';
 import { TourRow } from './TourRow';
 import type { PresetControls } from './usePresets';
@@ -45,9 +45,7 @@ export function PresetsPanel({ controls, onClose, style }: PresetsPanelProps) {
         {onClose && <IconButton ghost icon={X} label={t('close')} onPress={onClose} />}
       </View>
       <ScrollView tabIndex={0}>
-        {presets && (
-          <HomeButtons controls={controls} hasHome={findUsableHome(presets) !== undefined} />
-        )}
+        <HomeButtons controls={controls} />
         <View style={styles.tour}>
           <TourRow controls={controls} />
         </View>
