@@ -18,9 +18,9 @@ function getFrameStyle({ mode, visible, isDrawerOpen }: LiveView, layout: Layout
   if (mode === 'overlay') return [StyleSheet.absoluteFill, !isLandscape && styles.upperHalf];
 
   const isPhone = mode === 'phone';
-  const height = (isPhone ? width : width - 2 * gutter) / ASPECT_RATIO;
+  const maxHeight = (isPhone ? width : width - 2 * gutter) / ASPECT_RATIO;
   const fillsHeight = mode === 'tabletLandscape' || !visible.panTilt;
-  return [!isPhone && styles.rounded, fillsHeight ? styles.fill : [styles.shrinkable, { height }]];
+  return [!isPhone && styles.rounded, fillsHeight ? styles.fill : [styles.flexible, { maxHeight }]];
 }
 
 export function Stage({ view }: { view: LiveView }) {
@@ -50,7 +50,8 @@ export function Stage({ view }: { view: LiveView }) {
 const styles = StyleSheet.create({
   stage: { overflow: 'hidden', backgroundColor: colors.stage },
   // A banner takes its height from the picture first, so that the controls stay in view.
-  shrinkable: { flexShrink: 100, minHeight: MIN_HEIGHT },
+  // It grows up to maxHeight, because Yoga overflows when two shrinking siblings have a minHeight.
+  flexible: { flexBasis: MIN_HEIGHT, flexGrow: 100 },
   fill: { flex: 1 },
   rounded: { borderRadius: radius.card },
   // At the top, so that the pad covers little of the smaller picture.
