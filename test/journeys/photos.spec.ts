@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createMediaFixtures } from '../support/mediaFixtures';
 import { expect, expectAccessible, test } from './support';
 import { openMediaSegment } from './support/media';
+import { scrollDownTo, setScrollOffset } from './support/scrolling';
 
 const getTiles = (page: Page) =>
   page.getByRole('button', { name: /^(Snapshot|Alarm image), Gate/ });
@@ -160,4 +161,31 @@ test('a cached photo opens read-only after an offline launch', async ({
   await getTiles(page).tap();
 
   await expect(page.getByRole('button', { name: 'Delete' })).toBeDisabled();
+});
+
+test('an evicted photo is in the same position after scrolling back to it', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  const { deviceId } = await server.addCamera({ users: [operator] });
+  const dock = await server.addCamera({ name: 'Dock', users: [operator] });
+  const { addAlarmPhoto, addPhoto, addPhotos } = createMediaFixtures(server);
+  const spanMs = 3_600_000;
+  await addPhotos(deviceId, 900, spanMs);
+  // At about index 110, which is evicted well before the end of the list.
+  await addAlarmPhoto(deviceId, Date.now() - spanMs / 8);
+  await addPhoto(dock.deviceId, 1);
+  const alarmTile = page.getByRole('button', { name: /^Alarm image/ });
+  await openMediaSegment(phone, operator, 'Photos');
+  await getTiles(page).first().waitFor();
+  const alarmTileOffset = await scrollDownTo(alarmTile, 300);
+  await scrollDownTo(page.getByRole('button', { name: /^Snapshot, Dock/ }), 5000);
+
+  const reload = page.waitForResponse(/photos\?cursor=.*&limit=/);
+  await setScrollOffset(page, alarmTileOffset);
+
+  await reload;
+  await expect(alarmTile).toBeInViewport();
 });

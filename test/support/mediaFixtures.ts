@@ -30,6 +30,17 @@ export function createMediaFixtures(server: TestServer) {
   return {
     addPhoto,
 
+    /** Stores one photo and copies its row to random times in the `spanMs` before it. */
+    async addPhotos(deviceId: string, photoCount: number, spanMs: number) {
+      const photo = await addPhoto(deviceId, Date.now());
+      await server.context.database.queryRows(
+        `INSERT INTO photos (device_id, taken_at, file_name)
+         SELECT device_id, taken_at - random() * $3 * interval '1 millisecond', file_name
+         FROM photos, generate_series(2, $2) WHERE id = $1`,
+        [photo.id, photoCount, spanMs],
+      );
+    },
+
     async addAlarmPhoto(deviceId: string, timeMs: number) {
       const alarmId = await seedAlarm(server, { deviceId, occurredAt: new Date(timeMs) });
       return addPhoto(deviceId, timeMs, alarmId);

@@ -1,4 +1,3 @@
-import type { Photo } from '@tiltwatch/contracts';
 import { radius, spacing } from '@tiltwatch/design-tokens';
 import { useState } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
@@ -6,6 +5,7 @@ import type { Selection } from '../../../components/selection';
 import { Skeleton, SkeletonGroup, useContentStyle } from '../../../components/ui';
 import { useGridLayout } from '../../../hooks/useGridLayout';
 import { useLayout } from '../../../theme/useLayout';
+import type { PhotoSlot } from './photoPages';
 import { PhotoTile } from './PhotoTile';
 
 const MIN_TILE_SIZES = { phone: 92, tablet: 150 };
@@ -15,12 +15,12 @@ const SKELETON_ROW_COUNT = 3;
 const WINDOW_SIZE = 5;
 
 type ListProps = Pick<
-  FlatListProps<Photo>,
+  FlatListProps<PhotoSlot>,
   'onEndReached' | 'refreshControl' | 'ListEmptyComponent' | 'ListFooterComponent'
 >;
 
 interface PhotoGridProps extends ListProps {
-  photos: Photo[];
+  slots: PhotoSlot[];
   selection: Selection;
   /** The index of the first visible photo. The grid returns to it after a rotation. */
   scrollIndex: number;
@@ -39,7 +39,7 @@ export function PhotoGrid(props: PhotoGridProps) {
 }
 
 function FixedColumnGrid({
-  photos,
+  slots,
   selection,
   scrollIndex,
   onScrollIndexChange,
@@ -54,16 +54,21 @@ function FixedColumnGrid({
     <FlatList
       {...listProps}
       numColumns={columnCount}
-      data={photos}
-      renderItem={({ item }) => (
-        <PhotoTile
-          photo={item}
-          size={tileSize}
-          isSelecting={selection.isActive}
-          isSelected={selection.selectedIds.has(item.id)}
-          onToggle={selection.toggleItem}
-        />
-      )}
+      data={slots}
+      keyExtractor={(photo, index) => photo?.id ?? String(index)}
+      renderItem={({ item: photo }) =>
+        photo ? (
+          <PhotoTile
+            photo={photo}
+            size={tileSize}
+            isSelecting={selection.isActive}
+            isSelected={selection.selectedIds.has(photo.id)}
+            onToggle={selection.toggleItem}
+          />
+        ) : (
+          <Skeleton width={tileSize} height={tileSize} borderRadius={radius.tile} />
+        )
+      }
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
       initialScrollIndex={initialRowIndex}
       onScroll={({ nativeEvent: { contentOffset } }) =>

@@ -11,7 +11,7 @@ import {
   usePullToRefresh,
 } from '../../../components/listState';
 import { SelectionBar, useSelection } from '../../../components/selection';
-import { Spinner, useContentStyle } from '../../../components/ui';
+import { InlineError, Spinner, useContentStyle } from '../../../components/ui';
 import { useLayout } from '../../../theme/useLayout';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { usePagedItems } from '../../../hooks/usePagedItems';
@@ -19,6 +19,7 @@ import { DeletePhotosSheet } from './DeletePhotosSheet';
 import { PhotoGrid, PhotoGridSkeleton } from './PhotoGrid';
 import { dropLaterPages, photoListOptions } from './photoList';
 import { useLivePhotoList } from './useLivePhotoList';
+import { usePhotoSlots } from './usePhotoSlots';
 
 const MAX_TOP_SCROLL_INDEX = 6;
 
@@ -32,6 +33,11 @@ export function PhotosSegment() {
   const selection = useSelection(photos);
   const [isConfirming, setIsConfirming] = useState(false);
   const [scrollIndex, setScrollIndex] = useState(0);
+  const { slots, reloadErrorMessage, retryReload } = usePhotoSlots({
+    pages: query.data?.pages,
+    scrollIndex,
+    selectedIds: selection.selectedIds,
+  });
   const isAtTop = scrollIndex <= MAX_TOP_SCROLL_INDEX;
   const isScreenVisible = useIsScreenVisible();
 
@@ -47,9 +53,10 @@ export function PhotosSegment() {
     <>
       <View style={[styles.banners, { paddingHorizontal: gutter }]}>
         <ListBanners state={state} />
+        <InlineError message={reloadErrorMessage} onRetry={retryReload} />
       </View>
       <PhotoGrid
-        photos={state.kind === 'content' ? photos : []}
+        slots={state.kind === 'content' ? slots : []}
         selection={selection}
         refreshControl={refreshControl}
         onEndReached={loadNextPage}

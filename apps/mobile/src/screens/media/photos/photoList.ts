@@ -5,6 +5,7 @@ import { deleteInBatches } from '../../../services/bulkDeletion';
 import { listPagedItems, mapPagedItems } from '../../../services/pagedData';
 import { getPagedQueryOptions, queryClient, updateQueryData } from '../../../services/queryCache';
 import { formatDateTime } from '../../../utils/formatTime';
+import type { PhotoPage } from './photoPages';
 
 export const photoListOptions = getPagedQueryOptions(endpoints.listPhotos, {});
 const { queryKey } = photoListOptions;
@@ -21,6 +22,10 @@ export function describePhoto({ source, takenAt }: Photo, deviceName: string | u
     time: formatDateTime(takenAt, { withSeconds: true }),
     deviceName,
   });
+}
+
+export function updatePhotoPages(update: (pages: PhotoPage[]) => PhotoPage[]): void {
+  updateQueryData(queryKey, (data) => ({ ...data, pages: update(data.pages) }));
 }
 
 /** A refetch requests every loaded page in turn. After this call it requests one. */
