@@ -8,8 +8,8 @@ import { getLastKnownValues } from './lastKnownValueQueries';
 import { addSettingsRoutes } from './settingsRoutes';
 import { createSettingsWorker } from './settingsWorker';
 
-/** A refresh opens several connections to its camera, and every new camera needs one at once. */
-const MAX_CONCURRENT_REFRESHES = 8;
+/** A refresh opens about eight connections to its camera. More at once inflate the heap at start-up. */
+const MAX_CONCURRENT_REFRESHES = 2;
 
 export async function startMaintenance(context: ServerContext): Promise<void> {
   const { database, cameras } = context;
