@@ -1,6 +1,6 @@
 import type { Queryable } from '../database/database';
 
-export interface Assignment {
+interface Assignment {
   deviceId: string;
   /** The user may see the device's history from this time. */
   historyFrom: Date;
@@ -56,7 +56,7 @@ export async function deleteDeviceAssignments(
   await database.queryRows('DELETE FROM device_assignments WHERE device_id = $1', [deviceId]);
 }
 
-export interface UserAccess {
+interface UserAccess {
   canManage: boolean;
   sessionIds: string[];
   deviceIds: string[];

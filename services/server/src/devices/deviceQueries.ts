@@ -28,7 +28,7 @@ export interface DeviceRecord extends Omit<CameraConnection, 'password'> {
 
 export type DeviceChange = Partial<Omit<DeviceRecord, 'id' | 'historyFrom'>>;
 
-export interface NewDevice {
+interface NewDevice {
   name: string;
   kind: DriverKind;
   connection: CameraConnection;
