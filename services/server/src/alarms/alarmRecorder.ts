@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AlarmType } from '@tiltwatch/contracts';
-import pLimit from 'p-limit';
+import { Mutex } from 'async-mutex';
 import { isConstraintViolation, type Queryable } from '../database/database';
 import type { Camera } from '../devices/camera';
 import type { CoreServices } from '../serverContext';
@@ -39,7 +39,7 @@ export async function startAlarmRecorder(services: CoreServices) {
   });
 
   // An acknowledgement is cumulative, so notifications must be sent in the order of their inserts.
-  const runExclusively = pLimit(1);
+  const mutex = new Mutex();
 
   async function storeAndPublish(newAlarm: NewAlarm, deviceName: string): Promise<void> {
     await retryTransientErrors(services, () => insertAlarm(database, newAlarm));
@@ -56,7 +56,9 @@ export async function startAlarmRecorder(services: CoreServices) {
     const spoolWrite = spool
       .writeEntry(entry, JSON.stringify(newAlarm))
       .catch((error: unknown) => camera.logger.warn({ err: error }, 'Spooling an alarm failed'));
-    await runExclusively(storeAndPublish, newAlarm, camera.record.name).finally(() => spoolWrite);
+    await mutex
+      .runExclusive(() => storeAndPublish(newAlarm, camera.record.name))
+      .finally(() => spoolWrite);
     await spool.deleteEntry(entry);
   }
 

@@ -1,4 +1,4 @@
-import pLimit from 'p-limit';
+import { Mutex } from 'async-mutex';
 import { isConstraintViolation } from '../database/database';
 import type { Camera } from '../devices/camera';
 import { savePhoto } from '../media/photoStore';
@@ -62,8 +62,8 @@ export function createFrameRecorder(services: CoreServices, spool: AlarmSpool) {
     alarmInsert: Promise<void>,
   ): Promise<void> {
     const { signal } = camera.tasks;
-    const enqueueWrite = pLimit(1);
-    void enqueueWrite(() => Promise.allSettled([alarmInsert]));
+    const writeMutex = new Mutex();
+    void writeMutex.runExclusive(() => Promise.allSettled([alarmInsert]));
 
     const startedAtMs = clock.now();
     for (let frameIndex = 0; frameIndex < FRAME_COUNT; frameIndex += 1) {
@@ -71,10 +71,11 @@ export function createFrameRecorder(services: CoreServices, spool: AlarmSpool) {
       if (delayMs > 0) await sleep(clock, delayMs, signal);
       if (signal.aborted) break;
       const frame = await takeFrame(camera, alarmId);
-      if (frame) tasks.runTask('save alarm frame', () => enqueueWrite(saveFrame, frame));
+      if (frame)
+        tasks.runTask('save alarm frame', () => writeMutex.runExclusive(() => saveFrame(frame)));
     }
 
-    await enqueueWrite(() =>
+    await writeMutex.runExclusive(() =>
       retryTransientErrors(services, async () => {
         await finishCapture(database, alarmId);
         await publishAlarmUpdate(services, alarmId);

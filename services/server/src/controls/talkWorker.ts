@@ -1,4 +1,4 @@
-import pLimit from 'p-limit';
+import { Mutex } from 'async-mutex';
 import type { Camera } from '../devices/camera';
 import { ApiError } from '../http/apiError';
 import type { Session } from '../http/routeTable';
@@ -7,7 +7,7 @@ import { openTalk, type Talk } from './talk';
 
 /** Allows one talker at a time on a camera. */
 export function createTalkWorker(context: ServerContext, camera: Camera) {
-  const runExclusively = pLimit(1);
+  const mutex = new Mutex();
   let latestTalk: Talk | null = null;
 
   async function startTalk(session: Session): Promise<string> {
@@ -20,7 +20,7 @@ export function createTalkWorker(context: ServerContext, camera: Camera) {
   }
 
   return {
-    startTalk: (session: Session) => runExclusively(startTalk, session),
+    startTalk: (session: Session) => mutex.runExclusive(() => startTalk(session)),
     requireTalk(session: Session, talkId: string): Talk {
       if (latestTalk?.isActive() && latestTalk.id === talkId && latestTalk.sessionId === session.id)
         return latestTalk;

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import pLimit from 'p-limit';
+import { Mutex } from 'async-mutex';
 import type { Camera } from '../devices/camera';
 import type { EventBus } from '../events/eventBus';
 import { coalesceCalls } from '../runtime/coalesceCalls';
@@ -24,11 +24,11 @@ export function createLastKnownValue<Name extends keyof LastKnownValues>(
 ) {
   let value = storedValue;
   // Serialised, so that a slow read cannot overwrite the result of a later write.
-  const runExclusively = pLimit(1);
+  const mutex = new Mutex();
 
   /** Runs `operation` on the camera, and stores the value that it returns. */
   function updateValue(operation: () => Promise<LastKnownValues[Name]>): Promise<void> {
-    return runExclusively(async () => {
+    return mutex.runExclusive(async () => {
       const nextValue = await operation();
       if (isDeepStrictEqual(nextValue, value)) return;
       await saveLastKnownValue(database, camera.id, name, nextValue);

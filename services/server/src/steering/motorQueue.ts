@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { PtzVector } from '@tiltwatch/contracts';
-import pLimit from 'p-limit';
+import { Mutex } from 'async-mutex';
 import type { CameraDriver } from '../cameras/cameraDriver';
 import { isCameraError } from '../cameras/cameraError';
 import { getBackoffMs, type Clock, type Timer } from '../runtime/clock';
@@ -23,7 +23,7 @@ type MotorCommand = ContinuousMove | { kind: 'stop' } | { kind: 'goTo'; token: s
  * the camera has accepted its command or a newer one has replaced it.
  */
 export class MotorQueue {
-  private readonly runExclusively = pLimit(1);
+  private readonly mutex = new Mutex();
   private newestCommand: MotorCommand | null = null;
   private followUpTimer: Timer | null = null;
   /** True from any move or requested stop until the camera has confirmed a stop. */
@@ -63,7 +63,7 @@ export class MotorQueue {
   async close(): Promise<void> {
     this.followUpTimer?.cancel();
     this.newestCommand = null;
-    await this.runExclusively(() => (this.needsStop ? this.sendStop() : undefined));
+    await this.mutex.runExclusive(() => (this.needsStop ? this.sendStop() : undefined));
   }
 
   private enqueueCommand(command: MotorCommand): Promise<void> {
@@ -71,7 +71,7 @@ export class MotorQueue {
     this.newestCommand = command;
     if (command.kind === 'stop') this.needsStop = true;
 
-    return this.runExclusively(async () => {
+    return this.mutex.runExclusive(async () => {
       if (command !== this.newestCommand) return;
       try {
         await this.sendCommand(command);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildPath, endpoints, PATROL, type Preset } from '@tiltwatch/contracts';
-import pLimit from 'p-limit';
+import { Mutex } from 'async-mutex';
 import type { Camera } from '../devices/camera';
 import { ApiError } from '../http/apiError';
 import type { CoreServices } from '../serverContext';
@@ -43,7 +43,7 @@ export function createPresetEditor(
 ) {
   const { database, images, events } = services;
   const deviceId = camera.id;
-  const runExclusively = pLimit(1);
+  const mutex = new Mutex();
   const listPresets = () =>
     controller.getPresets().map((preset) => convertToPreset(preset, camera));
 
@@ -128,18 +128,18 @@ export function createPresetEditor(
   return {
     listPresets,
     requirePreset,
-    createPreset: (fields: PresetFields) => runExclusively(createPreset, fields),
+    createPreset: (fields: PresetFields) => mutex.runExclusive(() => createPreset(fields)),
     updatePreset: (presetId: string, change: Partial<PresetFields>) =>
-      runExclusively(() => storePreset({ ...requirePreset(presetId), ...change })),
-    savePosition: (presetId: string) => runExclusively(savePosition, presetId),
-    reorderPresets: (presetIds: string[]) => runExclusively(reorderPresets, presetIds),
-    deletePreset: (presetId: string) => runExclusively(deletePreset, presetId),
-    markPresetLost: (preset: PresetRecord) => runExclusively(markPresetLost, preset),
+      mutex.runExclusive(() => storePreset({ ...requirePreset(presetId), ...change })),
+    savePosition: (presetId: string) => mutex.runExclusive(() => savePosition(presetId)),
+    reorderPresets: (presetIds: string[]) => mutex.runExclusive(() => reorderPresets(presetIds)),
+    deletePreset: (presetId: string) => mutex.runExclusive(() => deletePreset(presetId)),
+    markPresetLost: (preset: PresetRecord) => mutex.runExclusive(() => markPresetLost(preset)),
 
     /** Call it while the camera is at the preset. `signal` must abort when the camera leaves. */
     async replaceHiddenThumbnail(preset: PresetRecord, signal: AbortSignal): Promise<void> {
       if (preset.hasThumbnail && (await isSavedBeforeScan(database, preset)))
-        await runExclusively(replaceThumbnail, preset, signal);
+        await mutex.runExclusive(() => replaceThumbnail(preset, signal));
     },
   };
 }

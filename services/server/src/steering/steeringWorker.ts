@@ -1,5 +1,5 @@
 import type { FeedEvent, SteeringSettings } from '@tiltwatch/contracts';
-import pLimit from 'p-limit';
+import { Mutex } from 'async-mutex';
 import type { Camera } from '../devices/camera';
 import { coalesceCalls } from '../runtime/coalesceCalls';
 import type { CoreServices } from '../serverContext';
@@ -19,7 +19,7 @@ export function createSteeringWorker(
   stored: StoredSteering & { keepsPresetNames: boolean },
 ) {
   const { database, events, clock } = services;
-  const runExclusively = pLimit(1);
+  const mutex = new Mutex();
   const slots = createPresetSlots(services, camera, stored.keepsPresetNames);
   let newestTour = stored.tour;
   let savedTour = stored.tour;
@@ -85,7 +85,8 @@ export function createSteeringWorker(
     presets,
     flushTour,
     publishState,
-    updateSettings: (change: Partial<SteeringSettings>) => runExclusively(updateSettings, change),
+    updateSettings: (change: Partial<SteeringSettings>) =>
+      mutex.runExclusive(() => updateSettings(change)),
     handleChange: () => controller.handleCameraChange(),
     close: () => controller.close().finally(flushTour),
   };
