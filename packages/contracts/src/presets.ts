@@ -16,7 +16,7 @@ export const PATROL = {
   defaultDwellSec: 10,
 } as const;
 
-export const dwellSecSchema = z.int().min(PATROL.minDwellSec).max(PATROL.maxDwellSec);
+const dwellSecSchema = z.int().min(PATROL.minDwellSec).max(PATROL.maxDwellSec);
 
 export const presetSchema = z.object({
   id: idSchema,

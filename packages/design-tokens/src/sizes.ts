@@ -14,3 +14,6 @@ export const sizes = {
   /** A window whose shorter side is at least this long gets the tablet layout. */
   tabletBreakpoint: 600,
 } as const;
+
+/** Of the frame around a camera's picture. */
+export const pictureAspectRatio = 16 / 9;

@@ -1,4 +1,4 @@
-import { radius, sizes } from '@tiltwatch/design-tokens';
+import { pictureAspectRatio, radius, sizes } from '@tiltwatch/design-tokens';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -7,7 +7,6 @@ import { EmptyCard, Skeleton, SkeletonGroup } from '../../components/ui';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useAppNavigation } from '../../navigation/routes';
 import { describeError, hasErrorCode } from '../../services/requestError';
-import { FRAME_ASPECT_RATIO } from './FrameCarousel';
 
 interface AlarmPlaceholderProps {
   error: Error | null;
@@ -57,7 +56,7 @@ export function AlarmPlaceholder({ error, onRetry }: AlarmPlaceholderProps) {
   }
   return (
     <SkeletonGroup>
-      <Skeleton aspectRatio={FRAME_ASPECT_RATIO} borderRadius={radius.card} />
+      <Skeleton aspectRatio={pictureAspectRatio} borderRadius={radius.card} />
       <Skeleton height={sizes.control} borderRadius={radius.pill} />
     </SkeletonGroup>
   );

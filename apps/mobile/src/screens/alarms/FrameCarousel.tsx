@@ -1,5 +1,5 @@
 import type { Alarm } from '@tiltwatch/contracts';
-import { colors, radius, spacing } from '@tiltwatch/design-tokens';
+import { colors, pictureAspectRatio, radius, spacing } from '@tiltwatch/design-tokens';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,6 @@ import { getPlatform } from '../../platform';
 import { formatTime } from '../../utils/formatTime';
 import { FrameImage } from './FrameImage';
 import { FrameNotice } from './FrameNotice';
-
-export const FRAME_ASPECT_RATIO = 16 / 9;
 
 interface FrameCarouselProps {
   alarm: Alarm;
@@ -87,7 +85,7 @@ export function FrameCarousel({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   stage: {
-    aspectRatio: FRAME_ASPECT_RATIO,
+    aspectRatio: pictureAspectRatio,
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: colors.stage,

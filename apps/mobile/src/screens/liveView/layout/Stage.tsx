@@ -1,4 +1,4 @@
-import { colors, radius, spacing } from '@tiltwatch/design-tokens';
+import { colors, pictureAspectRatio, radius, spacing } from '@tiltwatch/design-tokens';
 import { StyleSheet, View } from 'react-native';
 import { useLayout, type Layout } from '../../../theme/useLayout';
 import { LivePicture } from '../picture';
@@ -7,7 +7,6 @@ import type { LiveView } from '../useLiveView';
 import { OVERLAY_HEADER_HEIGHT } from './OverlayHeader';
 import { PictureButtons } from './PictureButtons';
 
-const ASPECT_RATIO = 16 / 9;
 /** Fits the connection message and its Retry button. */
 const MIN_HEIGHT = 136;
 const OVERLAY_CHIP_INSET = { top: OVERLAY_HEADER_HEIGHT, left: 0 };
@@ -18,7 +17,7 @@ function getFrameStyle({ mode, visible, isDrawerOpen }: LiveView, layout: Layout
   if (mode === 'overlay') return [StyleSheet.absoluteFill, !isLandscape && styles.upperHalf];
 
   const isPhone = mode === 'phone';
-  const maxHeight = (isPhone ? width : width - 2 * gutter) / ASPECT_RATIO;
+  const maxHeight = (isPhone ? width : width - 2 * gutter) / pictureAspectRatio;
   const fillsHeight = mode === 'tabletLandscape' || !visible.panTilt;
   return [!isPhone && styles.rounded, fillsHeight ? styles.fill : [styles.flexible, { maxHeight }]];
 }
@@ -60,7 +59,7 @@ const styles = StyleSheet.create({
     top: spacing.sm,
     left: 0,
     right: spacing.sm,
-    aspectRatio: ASPECT_RATIO,
+    aspectRatio: pictureAspectRatio,
     borderRadius: radius.card,
   },
   // Full screen in a window that the system does not rotate.

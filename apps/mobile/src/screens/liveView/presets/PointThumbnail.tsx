@@ -1,5 +1,13 @@
 import type { Preset } from '@tiltwatch/contracts';
-import { colors, maxFontScales, opacity, radius, sizes, spacing } from '@tiltwatch/design-tokens';
+import {
+  colors,
+  maxFontScales,
+  opacity,
+  pictureAspectRatio,
+  radius,
+  sizes,
+  spacing,
+} from '@tiltwatch/design-tokens';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -46,7 +54,7 @@ export function PointThumbnail({ point, tourRole }: PointThumbnailProps) {
 const styles = StyleSheet.create({
   frame: {
     width: THUMBNAIL_WIDTH,
-    aspectRatio: 16 / 9,
+    aspectRatio: pictureAspectRatio,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -1,10 +1,8 @@
-import { radius, spacing } from '@tiltwatch/design-tokens';
+import { pictureAspectRatio, radius, spacing } from '@tiltwatch/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Skeleton, SkeletonGroup } from '../../../components/ui';
 import { useLayout } from '../../../theme/useLayout';
-
-const FRAME_ASPECT_RATIO = 16 / 9;
 
 interface TimelapseCardProps {
   picture: ReactNode;
@@ -30,7 +28,7 @@ export function TimelapseCard({ picture, children }: TimelapseCardProps) {
 export function TimelapseSkeleton() {
   return (
     <SkeletonGroup>
-      <TimelapseCard picture={<Skeleton aspectRatio={FRAME_ASPECT_RATIO} />}>
+      <TimelapseCard picture={<Skeleton aspectRatio={pictureAspectRatio} />}>
         <View style={styles.skeletonControls}>
           <Skeleton width="35%" height={spacing.lg} />
           <Skeleton height={spacing.sm} />
@@ -44,7 +42,7 @@ const styles = StyleSheet.create({
   player: { gap: 0, padding: spacing.xs },
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
   stage: {
-    aspectRatio: FRAME_ASPECT_RATIO,
+    aspectRatio: pictureAspectRatio,
     overflow: 'hidden',
     borderRadius: radius.control,
   },
