@@ -64,6 +64,12 @@ export class Touchscreen {
     };
   }
 
+  /** Chromium times the press itself, and does not wait for a frame before the touch. */
+  async synthesizePress(target: TouchTarget, durationMs: number): Promise<void> {
+    const gesture = { ...(await resolvePoint(target)), duration: durationMs };
+    await this.cdp.send('Input.synthesizeTapGesture', { ...gesture, gestureSourceType: 'touch' });
+  }
+
   /** Cancels every touch, as an incoming call or a system gesture does. */
   async cancel(): Promise<void> {
     this.points.clear();
