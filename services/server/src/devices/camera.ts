@@ -37,6 +37,7 @@ export class Camera {
   /** Replaced when the address or login changes, so read it at each use. */
   driver: CameraDriver;
   private activity: CameraActivity = { touring: false, formatting: false, rebooting: false };
+  private readonly thumbnailUrl: string;
   private lastUsedAtMs: number;
 
   constructor(
@@ -45,6 +46,7 @@ export class Camera {
     public status: DeviceStatus,
   ) {
     this.id = record.id;
+    this.thumbnailUrl = buildPath(endpoints.getDeviceThumbnail, { deviceId: record.id });
     this.logger = services.logger.child({ deviceId: record.id });
     this.tasks = createTaskGroup(services.clock, this.logger);
     this.driver = this.createDriver();
@@ -90,7 +92,7 @@ export class Camera {
       signalBars: status.signalBars,
       firmwareVersion: record.description.firmwareVersion,
       capabilities: record.description.capabilities,
-      thumbnailUrl: status.thumbnailAt && buildPath(endpoints.getDeviceThumbnail, { deviceId: id }),
+      thumbnailUrl: status.thumbnailAt && this.thumbnailUrl,
       thumbnailAt: status.thumbnailAt?.toISOString() ?? null,
       sdStatus: activity.formatting ? 'formatting' : status.sdStatus,
       lastSeenAt: status.lastSeenAt.toISOString(),

@@ -30,6 +30,13 @@ interface RegistryEntry {
   isStarted: boolean;
 }
 
+// Numeric, so that "Dock 2" comes before "Dock 10".
+const nameCollator = new Intl.Collator('en', { numeric: true });
+
+function compareByName(a: Camera, b: Camera): number {
+  return nameCollator.compare(a.record.name, b.record.name) || nameCollator.compare(a.id, b.id);
+}
+
 // An unknown device and another user's get the same error, so that ids reveal nothing.
 const createNotFoundError = () => new ApiError('not_found', 'No such device on this account.');
 
@@ -45,6 +52,7 @@ export function createCameraRegistry(services: CoreServices) {
   const { clock, database, events, tasks } = services;
   const entries = new Map<string, RegistryEntry>();
   const workerFactories: WorkerFactory[] = [];
+  let sortedCameras: Camera[] = [];
 
   function startEntry(entry: RegistryEntry): void {
     if (entry.isStarted) return;
@@ -89,6 +97,7 @@ export function createCameraRegistry(services: CoreServices) {
       startEntry(entry);
       entry.camera.applyRecord(record);
     }
+    sortedCameras = [...entries.values()].map(({ camera }) => camera).sort(compareByName);
     tasks.runTask('start cameras', () => startInBatches([...newStatuses.keys()]));
   });
 
@@ -107,17 +116,23 @@ export function createCameraRegistry(services: CoreServices) {
     return entry;
   }
 
+  const isAssigned = (deviceId: string) => entries.get(deviceId)?.camera.isAssigned ?? false;
+
   /** Takes ids that were just read from the assignments, whose notification may still be on its way. */
-  async function loadAssignedCameras(deviceIds: string[]): Promise<Camera[]> {
-    if (!deviceIds.every((id) => entries.get(id)?.camera.isAssigned)) await reloadCameras();
-    return deviceIds.flatMap((id) => entries.get(id)?.camera ?? []);
+  async function loadAssignments(deviceIds: string[]): Promise<void> {
+    if (!deviceIds.every(isAssigned)) await reloadCameras();
   }
 
   return {
     reloadCameras,
-    loadAssignedCameras,
+    isAssigned,
 
-    isAssigned: (deviceId: string) => entries.get(deviceId)?.camera.isAssigned ?? false,
+    /** Returns the cameras in name order. */
+    async loadAssignedCameras(deviceIds: string[]): Promise<Camera[]> {
+      await loadAssignments(deviceIds);
+      const requestedIds = new Set(deviceIds);
+      return sortedCameras.filter(({ id }) => requestedIds.has(id));
+    },
 
     /** Makes no access check. */
     getCamera: (deviceId: string) => getEntry(deviceId).camera,
@@ -125,7 +140,7 @@ export function createCameraRegistry(services: CoreServices) {
     /** The access check that every device route goes through. */
     async requireCamera(userId: string, deviceId: string): Promise<Camera> {
       if (!(await findAssignment(database, userId, deviceId))) throw createNotFoundError();
-      await loadAssignedCameras([deviceId]);
+      await loadAssignments([deviceId]);
       return getEntry(deviceId).camera;
     },
 

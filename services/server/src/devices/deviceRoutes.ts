@@ -7,9 +7,6 @@ import { deleteDeviceAssignments, getUserAccess } from './assignmentQueries';
 import { registerDevice, requirePairableDevice } from './pairing';
 import { getDeviceThumbnailKey } from './thumbnails';
 
-// Numeric, so that "Dock 2" comes before "Dock 10".
-const nameCollator = new Intl.Collator('en', { numeric: true });
-
 export function addDeviceRoutes(context: ServerContext): void {
   const { routes, database, cameras, images } = context;
   const limitGuesses = createFailureLimiter(LIMITS.maxFailedPairingsPerUser, 404, getUserKey);
@@ -17,10 +14,7 @@ export function addDeviceRoutes(context: ServerContext): void {
   routes.addRoute(endpoints.listDevices, async ({ session }) => {
     const { deviceIds } = await getUserAccess(database, session.userId);
     const assignedCameras = await cameras.loadAssignedCameras(deviceIds);
-    const items = assignedCameras
-      .map((camera) => camera.toDevice())
-      .sort((a, b) => nameCollator.compare(a.name, b.name) || nameCollator.compare(a.id, b.id));
-    return { items, nextCursor: null };
+    return { items: assignedCameras.map((camera) => camera.toDevice()), nextCursor: null };
   });
 
   routes.addRoute(
