@@ -2,5 +2,4 @@ export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility';
 export { test } from './fixtures';
 export type { Phone } from './phone';
-export { type ViewportName, VIEWPORTS } from './viewports';
 export { submitSignInForm } from './signInForm';
