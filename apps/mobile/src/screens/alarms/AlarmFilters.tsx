@@ -1,5 +1,5 @@
 import { alarmTypeSchema, type AlarmType } from '@tiltwatch/contracts';
-import { spacing } from '@tiltwatch/design-tokens';
+import { maxFontScales, spacing } from '@tiltwatch/design-tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DevicePicker } from '../../components/device';
@@ -17,7 +17,7 @@ interface AlarmFiltersProps {
 
 export function AlarmFilters({ filter, onChange }: AlarmFiltersProps) {
   const { t } = useTranslation('alarms');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.header);
   const devices = useDeviceListQuery().data?.items ?? [];
 
   const typeOptions: Option<AlarmType | null>[] = [

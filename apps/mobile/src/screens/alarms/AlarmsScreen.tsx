@@ -24,6 +24,8 @@ export function AlarmsScreen() {
       banners={<ListBanners state={list.state} />}
     >
       <CardList
+        // A new filter starts at the top of the list.
+        key={`${list.filter.deviceId}:${list.filter.type}`}
         list="alarms"
         state={list.state}
         items={list.alarms}
