@@ -1,5 +1,6 @@
 import type { TestServer } from '../support/testServer';
 import { test as base, expect, expectAccessible } from './support';
+import { addBatteryCamera } from './support/deviceSettings';
 import { holdPad, openLiveView } from './support/liveView';
 
 /** `gate` is a camera that is open in Live View. */
@@ -112,4 +113,22 @@ test('Snapshot saves a photo', async ({ operator, page }) => {
 
   await expect(page.getByText('Saved to Photos')).toBeVisible();
   expect((await operator.api.get('/photos')).body.items).toMatchObject([{ source: 'snapshot' }]);
+});
+
+test('the talk volume is read from a device that has one', async ({
+  server,
+  operator,
+  phone,
+  page,
+}) => {
+  await addBatteryCamera(server, [operator], { state: { talkVolume: 35 } });
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await openLiveView(phone, 'Garden');
+
+  await page.getByRole('button', { name: 'Volume' }).tap();
+
+  await expect(page.getByRole('slider', { name: 'Talk volume' })).toHaveAttribute(
+    'aria-valuenow',
+    '35',
+  );
 });

@@ -40,6 +40,12 @@ test('a firmware update shows its progress, then the new version', async ({
   await expect(page.getByRole('status').getByText('Firmware updated to v4.0.')).toBeVisible();
   await expect(page.getByText('Current versionv4.0')).toBeVisible();
   await expect(page.getByText('Up to date')).toBeVisible();
+
+  await test.step('the result is still shown after a relaunch', async () => {
+    await phone.launchApp();
+    await openDeviceSettings(phone, 'Garden');
+    await expect(page.getByText('Last resultFirmware updated to v4.0.')).toBeVisible();
+  });
 });
 
 test('a format needs the typed word, and shows on Live View', async ({

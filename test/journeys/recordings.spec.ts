@@ -61,3 +61,28 @@ test('a camera that cannot be asked is named instead of the empty message', asyn
   await expect(page.getByText("Couldn't check Garden")).toBeVisible();
   await expect(page.getByText(EMPTY_TEXT)).toBeHidden();
 });
+
+test("a format removes the card's clips from the list", async ({
+  server,
+  manager,
+  phone,
+  page,
+}) => {
+  const { camera, path } = await createMediaFixtures(server).addSdCamera(
+    [manager],
+    CLIP_START_TIMES,
+  );
+  camera.updateState({ formatDurationMs: 0 });
+  await openMediaSegment(phone, manager, 'Recordings');
+  await selectDate(phone, '2025-03-03');
+  await expect(getRows(page)).toHaveCount(2);
+  await phone.openTab('Devices');
+
+  await manager.api.post(`${path}/format`);
+  await expect
+    .poll(async () => (await manager.api.get(`${path}/jobs`)).body.format.state)
+    .toBe('success');
+  await phone.openTab('Media');
+
+  await expect(page.getByText(EMPTY_TEXT)).toBeVisible();
+});

@@ -30,6 +30,11 @@ test('a manager saves a change in every section', async ({ server, manager, phon
   await page.getByRole('button', { name: 'Resolution' }).tap();
   await page.getByRole('radio', { name: '640 × 360' }).tap();
   await page.getByRole('switch', { name: 'Flip' }).tap();
+  await page.getByRole('button', { name: 'Night mode' }).tap();
+  await page.getByRole('radio', { name: 'Off' }).tap();
+  await phone.touch.drag(page.getByRole('slider', { name: 'Sensitivity' }), { x: 170 });
+  await page.getByRole('button', { name: 'Sleep mode' }).tap();
+  await page.getByRole('radio', { name: 'Never' }).tap();
   await page.getByLabel('Idle timeout').fill('120');
   await page.getByRole('button', { name: 'Add hours' }).tap();
   await page.getByLabel('From', { exact: true }).fill('19:30');
@@ -41,6 +46,9 @@ test('a manager saves a change in every section', async ({ server, manager, phon
   await expect(page.getByLabel('Name')).toHaveValue('Back garden');
   expect(camera.getSettings()).toMatchObject({ resolution: '640x360', flip: true });
   expect((await manager.api.get(`${path}/settings`)).body).toMatchObject({
+    nightMode: 'off',
+    motionSensitivity: 5,
+    sleepMode: 'never',
     sleepIdleSec: 120,
     workingHours: expect.arrayContaining([
       { day: 5, start: '19:30', end: '24:00' },
