@@ -2,6 +2,7 @@ import type { Device } from '@tiltwatch/contracts';
 import { colors, sizes, spacing } from '@tiltwatch/design-tokens';
 import Cctv from 'lucide-react-native/icons/cctv';
 import Clock from 'lucide-react-native/icons/clock';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ServerImage } from '../../components/ServerImage';
@@ -30,32 +31,53 @@ function ThumbnailAge({ thumbnailAt }: { thumbnailAt: string }) {
   );
 }
 
+function CameraIcon() {
+  return <Cctv size={sizes.iconLarge} color={colors.outline} strokeWidth={1.5} />;
+}
+
+function MissingThumbnail() {
+  const { t } = useTranslation('devices');
+
+  return (
+    <>
+      <CameraIcon />
+      <AppText variant="caption" tone="secondary">
+        {t('noPicture')}
+      </AppText>
+    </>
+  );
+}
+
 interface DeviceThumbnailProps {
   device: Device;
 }
 
-export function DeviceThumbnail({ device }: DeviceThumbnailProps) {
-  const { t } = useTranslation('devices');
-  const { thumbnailUrl, thumbnailAt, online } = device;
+function ThumbnailContent({ device: { thumbnailUrl, thumbnailAt, online } }: DeviceThumbnailProps) {
+  const [hasFailed, setHasFailed] = useState(false);
+  if (!thumbnailUrl) return <MissingThumbnail />;
 
   return (
-    <View style={styles.frame}>
-      <Cctv size={sizes.iconLarge} color={colors.outline} strokeWidth={1.5} />
-      {thumbnailUrl ? (
-        <ServerImage
-          url={thumbnailUrl}
-          version={thumbnailAt}
-          alt=""
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <AppText variant="caption" tone="secondary">
-          {t('noPicture')}
-        </AppText>
-      )}
-      {thumbnailUrl && !online ? <View style={[StyleSheet.absoluteFill, styles.scrim]} /> : null}
+    <>
+      {hasFailed && <CameraIcon />}
+      <ServerImage
+        url={thumbnailUrl}
+        version={thumbnailAt}
+        alt=""
+        style={StyleSheet.absoluteFill}
+        onError={() => setHasFailed(true)}
+      />
+      {!online && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
       {thumbnailAt ? <ThumbnailAge thumbnailAt={thumbnailAt} /> : null}
-    </View>
+    </>
+  );
+}
+
+export function DeviceThumbnail({ device }: DeviceThumbnailProps) {
+  // The frame's size is fixed, so its content can mount in a later, interruptible render.
+  const isContentMounted = useDeferredValue(true, false);
+
+  return (
+    <View style={styles.frame}>{isContentMounted && <ThumbnailContent device={device} />}</View>
   );
 }
 
