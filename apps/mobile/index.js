@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { lazy } from 'react';
 import { RefreshControl } from 'react-native';
 import { backgroundService, registerBackgroundTask } from './adapters/backgroundService';
 import { DateTimeInput } from './adapters/DateTimeInput';
@@ -11,13 +12,17 @@ import { openSocket } from './adapters/openSocket';
 import { Pager } from './adapters/Pager';
 import { permissions } from './adapters/permissions';
 import { photoLibrary } from './adapters/photoLibrary';
-import { QrScanner } from './adapters/qrScanner/QrScanner';
 import { sharing } from './adapters/sharing';
 import { tokenStorage } from './adapters/tokenStorage';
 import { VideoPlayer } from './adapters/VideoPlayer';
 import { webRtc } from './adapters/webRtc';
 import { App } from './src/App';
 import { installPlatform } from './src/platform';
+
+// Only Add Device needs the camera libraries and the QR decoder.
+const QrScanner = lazy(async () => ({
+  default: (await import('./adapters/qrScanner/QrScanner')).QrScanner,
+}));
 
 installPlatform({
   tokenStorage,

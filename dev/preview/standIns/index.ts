@@ -1,3 +1,4 @@
+import { lazy } from 'react';
 import { feedPushChannel } from '../../../apps/mobile/adapters/feedPushChannel';
 import type { PlatformAdapters } from '../../../apps/mobile/src/platform';
 import { getPhoneState } from '../phoneState';
@@ -8,11 +9,12 @@ import { microphone } from './microphone';
 import { backgroundService, notifier } from './notifications';
 import { openSocket } from './openSocket';
 import { Pager } from './Pager';
-import { QrScanner } from './QrScanner';
 import { RefreshControl } from './RefreshControl';
 import { VideoPlayer } from './VideoPlayer';
 import { webRtc } from './webRtc';
 import './standIns.css';
+
+const QrScanner = lazy(async () => ({ default: (await import('./QrScanner')).QrScanner }));
 
 export function createStandIns(): PlatformAdapters {
   const { pushChannel, hasBackgroundService } = getPhoneState();

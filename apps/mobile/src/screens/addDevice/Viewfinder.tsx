@@ -1,6 +1,6 @@
 import { colors, radius, spacing } from '@tiltwatch/design-tokens';
 import Flashlight from 'lucide-react-native/icons/flashlight';
-import { useState } from 'react';
+import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -30,14 +30,16 @@ export function Viewfinder({ isChecking, onScan, onError }: ViewfinderProps) {
 
   return (
     <View style={styles.viewfinder}>
-      <QrScanner
-        active={isScreenVisible && !isOffline}
-        torchOn={isTorchOn}
-        onReady={(camera) => setHasTorch(camera.hasTorch)}
-        onScan={onScan}
-        onError={onError}
-        style={StyleSheet.absoluteFill}
-      />
+      <Suspense>
+        <QrScanner
+          active={isScreenVisible && !isOffline}
+          torchOn={isTorchOn}
+          onReady={(camera) => setHasTorch(camera.hasTorch)}
+          onScan={onScan}
+          onError={onError}
+          style={StyleSheet.absoluteFill}
+        />
+      </Suspense>
       <View style={styles.overlay}>
         <Svg aria-hidden width="68%" height="100%" viewBox="0 0 100 100" style={styles.frame}>
           <Path
