@@ -215,3 +215,22 @@ test('only a removed device loses its notifications', async ({ gate, server, ope
 
   await expect(phone.getNotifications()).toHaveText([/Sensor alarm at Gate/]);
 });
+
+test('a sheet that was left open does not cover the alarm', async ({
+  gate,
+  operator,
+  phone,
+  page,
+}) => {
+  await launchRegistered(phone, operator);
+  await phone.openTab('Account');
+  await page.getByRole('button', { name: 'Sign out' }).tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await phone.sendAppToBackground();
+
+  triggerSensor(gate.camera);
+  await phone.tapNotification('Sensor alarm at Gate');
+
+  await expect(page.getByRole('img', { name: /^Frame 1 of/ })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

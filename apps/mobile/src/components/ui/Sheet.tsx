@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { spacing } from '@tiltwatch/design-tokens';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -24,7 +25,9 @@ interface SheetProps {
  */
 export function Sheet({ visible, title, onClose, scrollable = true, children }: SheetProps) {
   const { t } = useTranslation('ui');
-  if (!visible) return null;
+  // A modal covers every screen, such as the alarm that a notification has just opened.
+  const isFocused = useIsFocused();
+  if (!visible || !isFocused) return null;
 
   const header = (
     <View style={styles.header}>

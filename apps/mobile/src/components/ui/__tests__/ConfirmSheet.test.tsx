@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -21,6 +22,7 @@ test.each([
         onClose={onClose}
       />
     </SafeAreaInsetsContext>,
+    { wrapper: NavigationContainer },
   );
   fireEvent(screen.getByLabelText('Delete Gate?'), 'requestClose');
   expect(onClose).toHaveBeenCalledTimes(expectedCallCount);

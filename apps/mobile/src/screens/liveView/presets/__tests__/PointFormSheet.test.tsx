@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { PointFormSheet } from '../PointFormSheet';
@@ -12,6 +13,7 @@ function closeEditedForm() {
       onSave={jest.fn()}
       onClose={jest.fn()}
     />,
+    { wrapper: NavigationContainer },
   );
   fireEvent.changeText(screen.getByLabelText('Name'), 'Fence');
   fireEvent.press(screen.getByLabelText('Close'));
