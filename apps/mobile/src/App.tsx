@@ -11,10 +11,12 @@ import { MessageHost } from './components/ui';
 import { SessionRouter } from './navigation/SessionRouter';
 import { startAccountLifecycle } from './services/accountLifecycle';
 import { logError } from './services/appLog';
+import { retryImageCacheClear } from './services/imageCache';
 import { queryClient } from './services/queryCache';
 
 export function App() {
   useEffect(startAccountLifecycle, []);
+  useEffect(retryImageCacheClear, []);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -9,6 +9,7 @@ import {
 } from '../../../../test/support/inMemoryServer';
 import { App } from '../App';
 import { installPlatform } from '../platform';
+import { clearImageCache } from '../services/imageCache';
 import { sessionStore, signIn, signOut } from '../services/session';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
@@ -106,7 +107,20 @@ test('a launch with no session clears the images that a background sign-out left
   render(<App />);
   await screen.findByLabelText('Username', {}, WAIT_OPTIONS);
 
-  expect(clearDiskCache).toHaveBeenCalled();
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalled(), WAIT_OPTIONS);
+});
+
+test('an image cache clear that Android refused is repeated when the screens next mount', async () => {
+  await renderSignedInApp();
+  await findText('Gate');
+  screen.unmount();
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear().mockResolvedValue(false);
+  clearImageCache();
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalledTimes(1), WAIT_OPTIONS);
+
+  render(<App />);
+
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalledTimes(2), WAIT_OPTIONS);
 });
 
 test('a render error shows the crash screen, which leads back to Devices', async () => {
