@@ -20,8 +20,8 @@ interface EmptyCardProps {
   /** Shown instead of an icon tile. */
   illustration?: ReactNode;
   action?: ButtonProps;
-  /** Shown at full width under the action. */
-  children?: ReactNode;
+  /** Shown only with an `action`. */
+  secondaryAction?: ButtonProps;
 }
 
 export function EmptyCard({
@@ -31,7 +31,7 @@ export function EmptyCard({
   tone,
   illustration,
   action,
-  children,
+  secondaryAction,
 }: EmptyCardProps) {
   const { isCompactHeight } = useLayout();
   const isStacked = !isCompactHeight;
@@ -50,11 +50,13 @@ export function EmptyCard({
             </AppText>
           ) : null}
           {action && (
-            <Button style={[styles.action, isStacked && styles.actionStacked]} {...action} />
+            <View style={[styles.actions, isStacked && styles.actionsStacked]}>
+              <Button style={styles.action} {...action} />
+              {secondaryAction && <Button variant="ghost" {...secondaryAction} />}
+            </View>
           )}
         </View>
       </View>
-      {children}
     </Card>
   );
 }
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
   summaryStacked: { flexDirection: 'column', paddingVertical: spacing.md },
   texts: { flexShrink: 1, gap: spacing.sm },
   textsStacked: { width: '100%', maxWidth: MAX_TEXT_WIDTH },
-  action: { alignSelf: 'flex-start', minWidth: MIN_ACTION_WIDTH, marginTop: spacing.md },
-  actionStacked: { alignSelf: 'center' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
+  actionsStacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'center' },
+  action: { minWidth: MIN_ACTION_WIDTH },
 });

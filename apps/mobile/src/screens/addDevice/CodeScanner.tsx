@@ -3,7 +3,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PanelIllustration } from '../../components/illustrations';
-import { Button, EmptyCard } from '../../components/ui';
+import { EmptyCard } from '../../components/ui';
 import { usePermission } from '../../hooks/usePermission';
 import { Viewfinder } from './Viewfinder';
 
@@ -35,10 +35,11 @@ export function CodeScanner({ isChecking, onScan, onTypeCode }: CodeScannerProps
     );
 
   const problem = status === 'granted' ? 'failed' : status;
+  const typeCodeAction = { label: t('typeInstead'), onPress: onTypeCode };
   const actionsByProblem = {
     denied: { label: t('common:openSettings'), onPress: openSettings },
     failed: { label: t('ui:retry'), onPress: () => setHasFailed(false) },
-    unavailable: undefined,
+    unavailable: typeCodeAction,
   };
   return (
     <EmptyCard
@@ -47,8 +48,7 @@ export function CodeScanner({ isChecking, onScan, onTypeCode }: CodeScannerProps
       title={t(`camera.${problem}Title`)}
       message={t(`camera.${problem}Message`)}
       action={actionsByProblem[problem]}
-    >
-      <Button label={t('typeInstead')} variant="ghost" onPress={onTypeCode} />
-    </EmptyCard>
+      secondaryAction={problem === 'unavailable' ? undefined : typeCodeAction}
+    />
   );
 }
