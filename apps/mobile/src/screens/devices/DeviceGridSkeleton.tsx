@@ -1,7 +1,7 @@
-import { spacing } from '@tiltwatch/design-tokens';
+import { pictureAspectRatio, spacing } from '@tiltwatch/design-tokens';
 import { StyleSheet, View } from 'react-native';
 import { Card, Skeleton, SkeletonGroup } from '../../components/ui';
-import { GRID_GAP, THUMBNAIL_ASPECT_RATIO, useDeviceGrid } from './useDeviceGrid';
+import { GRID_GAP, useDeviceGrid } from './useDeviceGrid';
 
 const ROW_COUNT = 2;
 
@@ -12,7 +12,7 @@ export function DeviceGridSkeleton() {
     <SkeletonGroup style={styles.grid}>
       {Array.from({ length: ROW_COUNT * columnCount }, (_, index) => (
         <Card key={index} padded={false} style={{ width: Math.floor(cellWidth) }}>
-          <Skeleton aspectRatio={THUMBNAIL_ASPECT_RATIO} borderRadius={0} />
+          <Skeleton aspectRatio={pictureAspectRatio} borderRadius={0} />
           <View style={styles.details}>
             <Skeleton width="55%" height={spacing.lg} />
             <Skeleton width="25%" height={spacing.lg} />

@@ -1,5 +1,5 @@
 import type { Device } from '@tiltwatch/contracts';
-import { colors, sizes, spacing } from '@tiltwatch/design-tokens';
+import { colors, pictureAspectRatio, sizes, spacing } from '@tiltwatch/design-tokens';
 import Cctv from 'lucide-react-native/icons/cctv';
 import Clock from 'lucide-react-native/icons/clock';
 import { useDeferredValue, useState } from 'react';
@@ -9,7 +9,6 @@ import { ServerImage } from '../../components/ServerImage';
 import { AppText, Pill } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { formatAge } from '../../utils/formatTime';
-import { THUMBNAIL_ASPECT_RATIO } from './useDeviceGrid';
 
 // The server renews a thumbnail about every 90 s.
 const STALE_AFTER_MS = 3 * 60_000;
@@ -83,7 +82,7 @@ export function DeviceThumbnail({ device }: DeviceThumbnailProps) {
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: THUMBNAIL_ASPECT_RATIO,
+    aspectRatio: pictureAspectRatio,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -3,7 +3,6 @@ import { useWindowDimensions } from 'react-native';
 import { useGridLayout } from '../../hooks/useGridLayout';
 import { useLayout } from '../../theme/useLayout';
 
-export const THUMBNAIL_ASPECT_RATIO = 16 / 9;
 export const GRID_GAP = spacing.md;
 
 const MIN_CARD_WIDTH = 300;
