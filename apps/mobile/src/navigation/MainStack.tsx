@@ -3,15 +3,13 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { colors } from '@tiltwatch/design-tokens';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { AddDeviceScreen } from '../screens/addDevice/AddDeviceScreen';
+import { AlarmDetailScreen } from '../screens/alarms/AlarmDetailScreen';
+import { DeviceSettingsScreen } from '../screens/deviceSettings/DeviceSettingsScreen';
 import { LiveViewScreen } from '../screens/liveView/LiveViewScreen';
-import {
-  AddDeviceScreen,
-  AlarmDetailScreen,
-  DeviceSettingsScreen,
-  PhotoViewerScreen,
-  RecordingPlayerScreen,
-  StatusOverviewScreen,
-} from './lazyScreens';
+import { PhotoViewerScreen } from '../screens/media/PhotoViewerScreen';
+import { RecordingPlayerScreen } from '../screens/media/RecordingPlayerScreen';
+import { StatusOverviewScreen } from '../screens/statusOverview/StatusOverviewScreen';
 import { MainTabs } from './MainTabs';
 import type { StackParams } from './routes';
 

@@ -7,11 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { selectionBarStore } from '../components/selection';
 import { FloatingTabBar, type TabItem } from '../components/ui';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { AlarmsScreen } from '../screens/alarms/AlarmsScreen';
 import { useAlarmRouting } from '../screens/alarms/useAlarmRouting';
 import { useUnreadAlarmCount } from '../screens/alarms/useUnreadAlarmCount';
 import { DevicesScreen } from '../screens/devices/DevicesScreen';
 import { useDeviceMembership } from '../screens/devices/useDeviceMembership';
-import { AccountScreen, AlarmsScreen, MediaScreen } from './lazyScreens';
+import { MediaScreen } from '../screens/media/MediaScreen';
 import type { TabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<TabParams>();
