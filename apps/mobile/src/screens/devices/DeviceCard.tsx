@@ -4,6 +4,7 @@ import Route from 'lucide-react-native/icons/route';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { BatteryIndicator, ConnectionStatus, SignalIndicator } from '../../components/device';
 import { AppText, Card, Pill, SelectionMark } from '../../components/ui';
 import { DeviceThumbnail } from './DeviceThumbnail';
@@ -15,6 +16,16 @@ interface DeviceCardProps {
   selected?: boolean;
   onPress: (device: Device) => void;
   onLongPress?: (device: Device) => void;
+}
+
+/** Each list reply has a new `lastSeenAt` for every online device, whose card does not show it. */
+function arePropsEqual(previous: DeviceCardProps, next: DeviceCardProps): boolean {
+  const getShownValues = ({ device, ...props }: DeviceCardProps) => ({
+    ...props,
+    ...device,
+    lastSeenAt: device.online ? null : device.lastSeenAt,
+  });
+  return shallow(getShownValues(previous), getShownValues(next));
 }
 
 export const DeviceCard = memo(function DeviceCard({
@@ -59,7 +70,7 @@ export const DeviceCard = memo(function DeviceCard({
       </Card>
     </Pressable>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   // Reversed, so that a screen reader reads the name before the thumbnail's text.
