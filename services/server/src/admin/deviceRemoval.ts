@@ -1,5 +1,5 @@
 import { deleteDevice } from '../devices/deviceQueries';
-import { createMediaMtxClient, getPathName } from '../live/mediaMtxClient';
+import { createMediaMtxClient } from '../live/mediaMtxClient';
 import { countDeviceMedia, eraseDeviceMedia } from '../media/deviceMedia';
 import type { AdminContext, CommandResult } from './adminContext';
 import { AdminError } from './adminError';
@@ -19,7 +19,7 @@ async function countDeviceData(context: AdminContext, deviceId: string) {
 async function deleteMediaMtxPath({ settings }: AdminContext, deviceId: string): Promise<void> {
   if (!settings.mediaMtx) return;
   await createMediaMtxClient(settings.mediaMtx)
-    .callApi('DELETE', `/v3/config/paths/delete/${getPathName(deviceId)}`)
+    .deletePath(deviceId)
     // It fails if there is no such path or MediaMTX is stopped, and then nothing is recording.
     .catch(() => undefined);
 }

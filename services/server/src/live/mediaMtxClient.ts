@@ -78,7 +78,11 @@ export function createMediaMtxClient(settings: MediaMtxSettings) {
     return z.object({ items: z.array(itemSchema) }).parse(page).items;
   }
 
-  return { sendRequest, requireReply, callApi, listItems };
+  async function deletePath(deviceId: string): Promise<void> {
+    await callApi('DELETE', `/v3/config/paths/delete/${getPathName(deviceId)}`);
+  }
+
+  return { sendRequest, requireReply, callApi, listItems, deletePath };
 }
 
 export type MediaMtxClient = ReturnType<typeof createMediaMtxClient>;

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { Camera } from '../devices/camera';
 import type { ServerContext } from '../serverContext';
 import { createCameraPath, type CameraPath } from './cameraPath';
-import { getPathDeviceId, getPathName, type MediaMtxClient } from './mediaMtxClient';
+import { getPathDeviceId, type MediaMtxClient } from './mediaMtxClient';
 import { applyPathDefaults, getPathDefaults } from './pathDefaults';
 import type { StreamRegistry } from './streamRegistry';
 import { startSyncLoop } from './syncLoop';
@@ -49,7 +49,7 @@ export function startPathSync(
     const configuredIds = await listConfiguredDeviceIds(client);
     for (const deviceId of configuredIds) {
       if (cameras.isAssigned(deviceId)) continue;
-      await client.callApi('DELETE', `/v3/config/paths/delete/${getPathName(deviceId)}`);
+      await client.deletePath(deviceId);
       configuredIds.delete(deviceId);
     }
     for (const path of paths) if (!configuredIds.has(path.camera.id)) path.markMissing();
