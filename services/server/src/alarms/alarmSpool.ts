@@ -1,6 +1,7 @@
-import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
+import { readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
+import { createPrivateDirectory } from '../runtime/privateDirectory';
 
 const FILE_NAME_PATTERN = /^(\d+)_([\w-]+)\.(alarm|frame)$/;
 
@@ -17,7 +18,7 @@ export interface SpoolEntry {
  */
 export async function openAlarmSpool(dataDirectory: string) {
   const directory = path.join(dataDirectory, 'alarm-spool');
-  await mkdir(directory, { recursive: true, mode: 0o700 });
+  await createPrivateDirectory(directory);
 
   const leftoverEntries: SpoolEntry[] = [];
   for (const fileName of (await readdir(directory)).sort()) {

@@ -1,6 +1,6 @@
-import { mkdir } from 'node:fs/promises';
 import { endpoints } from '@tiltwatch/contracts';
 import { getRecordingsDirectory } from '../live/pathDefaults';
+import { createPrivateDirectory } from '../runtime/privateDirectory';
 import type { ServerContext } from '../serverContext';
 import { eraseLateImages } from './deviceMedia';
 import { deleteQueuedImages } from './imageFiles';
@@ -19,7 +19,7 @@ const FILE_CLEANUP_INTERVAL_MS = 60_000;
 export async function startMedia(context: ServerContext): Promise<void> {
   const { cameras, routes, settings, tasks } = context;
   const recordingsDirectory = getRecordingsDirectory(settings.dataDirectory);
-  await mkdir(recordingsDirectory, { recursive: true, mode: 0o700 });
+  await createPrivateDirectory(recordingsDirectory);
 
   const storage = await startStorageMonitor(context, [settings.dataDirectory, recordingsDirectory]);
   routes.addRoute(endpoints.getStorageStatus, storage.getStatus);

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { ApiError } from '../../http/apiError';
+import { createPrivateDirectory } from '../../runtime/privateDirectory';
 import type { CoreServices } from '../../serverContext';
 import { rethrowWriteError } from '../fileErrors';
 
@@ -40,7 +41,7 @@ export async function openFileCache(
   { directory, maxBytes }: FileCacheOptions,
 ) {
   await rm(directory, { recursive: true, force: true });
-  await mkdir(directory, { recursive: true, mode: 0o700 });
+  await createPrivateDirectory(directory);
   const entries = new Map<string, CacheEntry>();
 
   function evictEntry(entry: CacheEntry): void {
